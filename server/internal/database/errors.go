@@ -1,0 +1,47 @@
+package database
+
+import (
+	"context"
+	"database/sql"
+	"database/sql/driver"
+	"errors"
+	"io"
+	"net"
+	"slices"
+	"strings"
+
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+const uniqueViolationCode = "23505"
+
+// unavailableClasses are the SQLSTATE classes for connection exception, insufficient resources and
+// operator intervention.
+var unavailableClasses = []string{"08", "53", "57"}
+
+var connectionErrors = []error{
+	context.DeadlineExceeded, driver.ErrBadConn, sql.ErrConnDone, pgconn.ErrConnClosed, io.ErrUnexpectedEOF,
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, shutting down or too slow,
+// as opposed to rejecting the statement.
+func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
+	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return slices.ContainsFunc(unavailableClasses, func(class string) bool {
+			return strings.HasPrefix(serverError.Code, class)
+		})
+	}
+	if _, ok := errors.AsType[*net.OpError](err); ok {
+		return true
+	}
+	return slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
+}
+
+// IsUniqueViolation reports whether err is a violation of the unique constraint named constraintName.
+func IsUniqueViolation(err error, constraintName string) bool {
+	serverError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && serverError.Code == uniqueViolationCode && serverError.ConstraintName == constraintName
+}
