@@ -119,7 +119,21 @@ sessions:
     title: 'The complications board: twelve cases we would treat differently today'
     type: panel
     time: { day: 1, start: '17:00', end: '18:00' }
-    speakers: [karim-saleh, layla-haddad, ines-moreau, joao-almeida, omar-fathy, salma-nour, zoe-lindqvist, lucia-diaz, lukasz-nowak, soren-madsen, ahmed-mansour, hisham-barakat]
+    speakers:
+      [
+        karim-saleh,
+        layla-haddad,
+        ines-moreau,
+        joao-almeida,
+        omar-fathy,
+        salma-nour,
+        zoe-lindqvist,
+        lucia-diaz,
+        lukasz-nowak,
+        soren-madsen,
+        ahmed-mansour,
+        hisham-barakat,
+      ]
     description: Each panellist brings one case that went wrong, and says what changed in their practice afterwards. Please do not photograph the slides.
 
   - id: filler-rheology
