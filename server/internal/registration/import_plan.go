@@ -1,0 +1,131 @@
+package registration
+
+import (
+	"cmp"
+	"slices"
+
+	"congressagenda/internal/apperror"
+)
+
+// importEntry is a registration that is stored, is in the list, or both.
+type importEntry struct {
+	// stored is nil for a new registration.
+	stored *row
+	// next is nil if the list has no valid record for the registration.
+	next   *row
+	record Record
+}
+
+// getFinalRow returns the row as it is after the import, or nil for a rejected new registration.
+func (e *importEntry) getFinalRow() *row {
+	return cmp.Or(e.next, e.stored)
+}
+
+// keepsBadgeCode reports whether the import leaves the entry's badge code with the same person.
+func (e *importEntry) keepsBadgeCode() bool {
+	final := e.getFinalRow()
+	return e.stored != nil && final.BadgeCode == e.stored.BadgeCode && final.PersonKey == e.stored.PersonKey
+}
+
+// importPlan is the result of an import, computed in memory.
+type importPlan struct {
+	list List
+	// entries is sorted oldest first.
+	entries   []*importEntry
+	rowErrors []apperror.Detail
+}
+
+func (s *Service) planImport(list List, storedRows []*row) *importPlan {
+	plan := &importPlan{list: list, rowErrors: append([]apperror.Detail{}, list.RowErrors...)}
+	entriesByID := make(map[string]*importEntry, len(storedRows))
+	for _, stored := range storedRows {
+		entry := &importEntry{stored: stored}
+		entriesByID[stored.RegistrationID] = entry
+		plan.entries = append(plan.entries, entry)
+	}
+
+	for _, record := range list.Records {
+		record = normalizeRecord(record)
+		details := validate(record, list.HasProductsColumn)
+		entry := entriesByID[record.RegistrationID]
+		if entry != nil && entry.next != nil {
+			details.addf(FieldRegistrationID, "Row %d has the same registration ID.", entry.record.Row)
+		}
+		if len(details) > 0 {
+			plan.addErrors(record.Row, details...)
+			continue
+		}
+		if entry == nil {
+			entry = &importEntry{}
+			entriesByID[record.RegistrationID] = entry
+			plan.entries = append(plan.entries, entry)
+		}
+		entry.record, entry.next = record, s.applyRecord(entry.stored, record)
+	}
+
+	plan.rejectBadgeCodeConflicts()
+	sortDetailsByRow(plan.rowErrors)
+	return plan
+}
+
+func (p *importPlan) addErrors(rowNumber int, details ...apperror.Detail) {
+	for _, detail := range details {
+		p.rowErrors = append(p.rowErrors, p.list.locateDetail(rowNumber, detail))
+	}
+}
+
+// rejectBadgeCodeConflicts rejects records until each badge code belongs to one person. It checks the final state, so
+// a list may exchange two codes. A rejected record reverts to its stored code, which is then checked again.
+func (p *importPlan) rejectBadgeCodeConflicts() {
+	var pendingCodes []string
+	holdersByCode := make(map[string][]*importEntry, len(p.entries))
+	addHolder := func(entry *importEntry) {
+		code := entry.getFinalRow().BadgeCode
+		holdersByCode[code] = append(holdersByCode[code], entry)
+		if len(holdersByCode[code]) == 2 || entry.next == nil {
+			pendingCodes = append(pendingCodes, code)
+		}
+	}
+	for _, entry := range p.entries {
+		addHolder(entry)
+	}
+
+	for len(pendingCodes) > 0 {
+		code := pendingCodes[0]
+		pendingCodes = pendingCodes[1:]
+		holders := holdersByCode[code]
+		// The person who already has the code keeps it. A code that nobody keeps goes to the oldest registration.
+		owner := holders[max(0, slices.IndexFunc(holders, (*importEntry).keepsBadgeCode))].getFinalRow()
+		holdersByCode[code] = nil
+
+		var rejected []*importEntry
+		for _, holder := range holders {
+			if holder.next == nil || holder.next.PersonKey == owner.PersonKey {
+				holdersByCode[code] = append(holdersByCode[code], holder)
+			} else {
+				rejected = append(rejected, holder)
+			}
+		}
+		for _, holder := range rejected {
+			p.addErrors(holder.record.Row, describeBadgeCodeConflict(owner))
+			holder.next = nil
+			if holder.stored != nil {
+				addHolder(holder)
+			}
+		}
+	}
+}
+
+// listModifiedRows returns the rows to store, oldest first.
+func (p *importPlan) listModifiedRows() []*row {
+	var rows []*row
+	for _, entry := range p.entries {
+		if entry.next == nil {
+			continue
+		}
+		if entry.stored == nil || len(diffFields(entry.stored.SourceFields, entry.next.SourceFields)) > 0 {
+			rows = append(rows, entry.next)
+		}
+	}
+	return rows
+}

@@ -1,0 +1,91 @@
+package registration
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"congressagenda/internal/apperror"
+	"congressagenda/internal/content"
+	"congressagenda/internal/normalize"
+)
+
+// The limits in characters.
+const (
+	maxIDLength        = 100
+	maxNameLength      = 200
+	maxCategoryLength  = 100
+	maxBadgeCodeLength = 256
+)
+
+// normalizeFields returns fields in the form that is validated and stored.
+func normalizeFields(fields Fields) Fields {
+	fields.FullName = collapseSpaces(fields.FullName)
+	fields.Email = normalize.Email(fields.Email)
+	fields.Category = collapseSpaces(fields.Category)
+	fields.Products = sortProducts(fields.Products)
+	fields.BadgeCode = normalize.Trim(fields.BadgeCode)
+	return fields
+}
+
+func collapseSpaces(text string) string {
+	return strings.Join(strings.Fields(normalize.Trim(text)), " ")
+}
+
+// IsPlainText reports whether text is valid UTF-8 without control characters, as every stored value is.
+func IsPlainText(text string) bool {
+	return utf8.ValidString(text) && !strings.ContainsFunc(text, unicode.IsControl)
+}
+
+// fieldDetails holds details whose Path is a Field.
+type fieldDetails []apperror.Detail
+
+func (e *fieldDetails) addf(field Field, format string, arguments ...any) {
+	*e = append(*e, apperror.Detail{Path: string(field), Message: fmt.Sprintf(format, arguments...)})
+}
+
+func (e *fieldDetails) checkText(field Field, label, text string, maxLength int) {
+	switch {
+	case !IsPlainText(text):
+		e.addf(field, "The %s contains a line break or an invisible character. Type it again.", label)
+	case utf8.RuneCountInString(text) > maxLength:
+		e.addf(field, "The %s is longer than %d characters.", label, maxLength)
+	}
+}
+
+// validate checks a normalized record. An empty email, category or badge code is valid.
+func validate(record Record, requiresProducts bool) fieldDetails {
+	var details fieldDetails
+	if record.RegistrationID == "" {
+		details.addf(FieldRegistrationID, "The registration ID is missing.")
+	}
+	details.checkText(FieldRegistrationID, "registration ID", record.RegistrationID, maxIDLength)
+	if record.FullName == "" {
+		details.addf(FieldFullName, "The name is missing.")
+	}
+	details.checkText(FieldFullName, "name", record.FullName, maxNameLength)
+	if record.Email != "" && !normalize.IsValidEmail(record.Email) {
+		details.addf(FieldEmail, "%.80q is not an email address.", record.Email)
+	}
+	details.checkText(FieldCategory, "category", record.Category, maxCategoryLength)
+	if requiresProducts && len(record.Products) == 0 {
+		details.addf(FieldProducts, "The products are missing. Give at least one.")
+	}
+	if index := slices.IndexFunc(record.Products, isUnknownProduct); index >= 0 {
+		details.addf(FieldProducts, "The product %.80q is not one of: congress, cadaveric_course, masterclass.",
+			record.Products[index])
+	}
+	if record.Status == "" {
+		details.addf(FieldStatus, "The status is missing.")
+	} else if !slices.Contains(Statuses, record.Status) {
+		details.addf(FieldStatus, "The status %.80q is not one of: confirmed, pending_payment, cancelled.", record.Status)
+	}
+	details.checkText(FieldBadgeCode, "badge code", record.BadgeCode, maxBadgeCodeLength)
+	return details
+}
+
+func isUnknownProduct(kind content.ProductKind) bool {
+	return !slices.Contains(content.ProductKinds, kind)
+}

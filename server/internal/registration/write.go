@@ -1,0 +1,141 @@
+package registration
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"congressagenda/internal/apperror"
+	"congressagenda/internal/content"
+	"congressagenda/internal/normalize"
+)
+
+const (
+	generatedIDPrefix         = "DESK-"
+	generatedIDCharacterCount = 8
+)
+
+// Record is the input for one registration.
+type Record struct {
+	// Row is the 1-based row number in the imported file.
+	Row            int
+	RegistrationID string
+	Fields
+}
+
+func normalizeRecord(record Record) Record {
+	record.RegistrationID = normalize.Trim(record.RegistrationID)
+	record.Fields = normalizeFields(record.Fields)
+	return record
+}
+
+// Put adds or updates a registration for the registration website. A field that was corrected in the console changes
+// only if fields differs from the previous Put or Import. It returns ErrInvalid or ErrBadgeCodeConflict.
+func (s *Service) Put(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
+	return s.save(ctx, Record{RegistrationID: registrationID, Fields: fields}, func(stored *row, record Record) (*row, error) {
+		return s.applyRecord(stored, record), nil
+	})
+}
+
+// Add stores a new registration from the console, with a generated ID if registrationID is blank.
+// It returns ErrInvalid, ErrAlreadyExists or ErrBadgeCodeConflict.
+func (s *Service) Add(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
+	if normalize.Trim(registrationID) == "" {
+		registrationID = generatedIDPrefix + rand.Text()[:generatedIDCharacterCount]
+	}
+	return s.save(ctx, Record{RegistrationID: registrationID, Fields: fields}, func(stored *row, record Record) (*row, error) {
+		if stored != nil {
+			return nil, ErrAlreadyExists.WithDetails(apperror.Detail{
+				Path: string(FieldRegistrationID), Message: fmt.Sprintf("This is the registration ID of %s.", stored.FullName),
+			})
+		}
+		return s.applyRecord(nil, record), nil
+	})
+}
+
+// Correct changes a registration from the console. The changed fields survive a Put or Import that repeats its
+// previous values. It returns ErrInvalid, ErrNotFound or ErrBadgeCodeConflict.
+func (s *Service) Correct(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
+	return s.save(ctx, Record{RegistrationID: registrationID, Fields: fields}, func(stored *row, record Record) (*row, error) {
+		if stored == nil {
+			return nil, ErrNotFound
+		}
+		return newRow(record.RegistrationID, fillAbsentFields(record.Fields, stored.Fields), stored.SourceFields), nil
+	})
+}
+
+// Delete erases a registration and its scans, or returns ErrNotFound.
+func (s *Service) Delete(ctx context.Context, registrationID string) error {
+	if !IsPlainText(registrationID) {
+		return ErrNotFound
+	}
+	return s.runWriteTransaction(ctx, func(tx *gorm.DB) error {
+		result := tx.Where("registration_id = ?", registrationID).Delete(&row{})
+		if result.Error == nil && result.RowsAffected == 0 {
+			return ErrNotFound
+		}
+		return result.Error
+	})
+}
+
+// applyRecord returns the row that results when a Put or Import brings record. stored is nil for a new registration.
+func (s *Service) applyRecord(stored *row, record Record) *row {
+	if stored == nil {
+		fields := fillAbsentFields(record.Fields, Fields{
+			Category:  DefaultCategory,
+			Products:  Products{content.ProductKindCongress},
+			BadgeCode: deriveBadgeCode(s.badgeSecret, record.RegistrationID),
+		})
+		return newRow(record.RegistrationID, fields, fields)
+	}
+	incoming := fillAbsentFields(record.Fields, stored.SourceFields)
+	return newRow(record.RegistrationID, mergeFields(stored.Fields, stored.SourceFields, incoming), incoming)
+}
+
+// save validates record and stores the row that buildRow derives from it and from the stored row, which may be nil.
+func (s *Service) save(ctx context.Context, record Record, buildRow func(*row, Record) (*row, error)) (Registration, error) {
+	record = normalizeRecord(record)
+	if details := validate(record, true); len(details) > 0 {
+		return Registration{}, ErrInvalid.WithDetails(details...)
+	}
+
+	err := s.runWriteTransaction(ctx, func(tx *gorm.DB) error {
+		stored, err := findRow(tx, record.RegistrationID)
+		if err != nil {
+			return err
+		}
+		next, err := buildRow(stored, record)
+		if err != nil {
+			return err
+		}
+		if err := checkBadgeCode(tx, next); err != nil {
+			return err
+		}
+		return upsertRows(tx, []*row{next})
+	})
+	if err != nil {
+		return Registration{}, err
+	}
+	return s.Get(ctx, record.RegistrationID)
+}
+
+// checkBadgeCode returns ErrBadgeCodeConflict if another person has the badge code of next.
+func checkBadgeCode(tx *gorm.DB, next *row) error {
+	var holders []*row
+	err := tx.Where("badge_code = ? AND registration_id <> ? AND person_key <> ?",
+		next.BadgeCode, next.RegistrationID, next.PersonKey).Limit(1).Find(&holders).Error
+	if err != nil || len(holders) == 0 {
+		return err
+	}
+	return ErrBadgeCodeConflict.WithDetails(describeBadgeCodeConflict(holders[0]))
+}
+
+func describeBadgeCodeConflict(holder *row) apperror.Detail {
+	return apperror.Detail{
+		Path: string(FieldBadgeCode),
+		Message: fmt.Sprintf("This badge code belongs to registration %s, which has a different name or email.",
+			holder.RegistrationID),
+	}
+}
