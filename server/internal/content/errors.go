@@ -8,6 +8,8 @@ var (
 		"The programme has not been published yet.")
 	ErrVersionNotFound = apperror.New(apperror.KindNotFound, "content_version_not_found",
 		"There is no such version of the programme.")
+	ErrMalformed = apperror.New(apperror.KindMalformed, "malformed_request",
+		"The request body is not a JSON object in UTF-8.")
 	ErrInvalid = apperror.New(apperror.KindInvalid, "invalid_content",
 		"The programme has errors, so nothing was published.")
 	ErrVersionConflict = apperror.New(apperror.KindConflict, "content_version_conflict",
