@@ -31,9 +31,10 @@ func ParseTime(value Value) (time.Duration, error) {
 			return convertTimeSerial(number), nil
 		}
 		// Excel stores a typed "9.30" as the number 9.3, and "0930" as 930.
-		text = strconv.FormatFloat(number, 'f', 2, 64)
 		if number == math.Trunc(number) {
 			text = strconv.Itoa(int(number))
+		} else if hasTwoDecimals(number) {
+			text = strconv.FormatFloat(number, 'f', 2, 64)
 		}
 	}
 	if clock, isClock := parseClock(text); isClock {
@@ -47,8 +48,11 @@ func ParseTime(value Value) (time.Duration, error) {
 
 // isTimeSerial reports whether number is a fraction of a day, alone, past midnight (24:30) or added to a date.
 func isTimeSerial(number float64) bool {
-	hasTwoDecimals := math.Abs(number*100-math.Round(number*100)) < 1e-6
-	return number <= 1 || number >= minDateSerial || (number < 2 && !hasTwoDecimals)
+	return number <= 1 || number >= minDateSerial || (number < 2 && !hasTwoDecimals(number))
+}
+
+func hasTwoDecimals(number float64) bool {
+	return math.Abs(number*100-math.Round(number*100)) < 1e-6
 }
 
 func convertTimeSerial(serial float64) time.Duration {

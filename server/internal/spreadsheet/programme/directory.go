@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"congressagenda/internal/content"
 	"congressagenda/internal/normalize"
@@ -13,12 +14,16 @@ import (
 	"congressagenda/internal/spreadsheet/table"
 )
 
-// speakerSeparators always separate two speakers.
-const speakerSeparators = ";؛\n"
+const (
+	// speakerSeparators always separate two speakers.
+	speakerSeparators = ";؛\n"
+	// maxReferenceLength limits an exported name in characters, so that several fit in one cell.
+	maxReferenceLength = 100
+)
 
 var (
 	// idSuffixPattern captures the percent-encoded ID of "Ahmed Hassan [hassan-2]".
-	idSuffixPattern = regexp.MustCompile(`\[([^\[\]]+)]$`)
+	idSuffixPattern = regexp.MustCompile(` \[([^\[\]]+)]$`)
 	// weakSeparatorPattern separates speakers only if every part is a known speaker.
 	weakSeparatorPattern = regexp.MustCompile(`(?i)[,،] *(?:and )?| & | and `)
 
@@ -102,14 +107,16 @@ func (d *directory) resolveID(row *table.Row, column, reference string, schema *
 // formatReference returns the name of id, with the ID in brackets if the name alone would not resolve to it.
 func (d *directory) formatReference(id string) string {
 	name := table.ToStoredText(d.namesByID[id])
-	if strings.ContainsAny(name, speakerSeparators) || isPlaceholder(name) || !slices.Equal(d.findIDs(name), []string{id}) {
+	if utf8.RuneCountInString(name) > maxReferenceLength || strings.ContainsAny(name, speakerSeparators) ||
+		isPlaceholder(name) || !slices.Equal(d.findIDs(name), []string{id}) {
 		return d.formatWithID(id)
 	}
 	return name
 }
 
 func (d *directory) formatWithID(id string) string {
-	return strings.Join(cell.SplitList(d.namesByID[id], speakerSeparators+"\r"), " ") + " [" + url.PathEscape(id) + "]"
+	name := strings.Join(cell.SplitList(d.namesByID[id], speakerSeparators+"\r"), " ")
+	return fmt.Sprintf("%.*s [%s]", maxReferenceLength, name, url.PathEscape(id))
 }
 
 // splitSpeakers returns the references in a Speakers cell, without placeholders.
@@ -132,7 +139,7 @@ func (d *directory) splitSpeakers(text string) []string {
 // isPlaceholder reports whether name means "nobody yet": TBA, TBC or a dash.
 func isPlaceholder(name string) bool {
 	keyword := cell.ToKeyword(name)
-	return keyword == "" || slices.Contains(placeholderKeywords, keyword)
+	return (keyword == "" || slices.Contains(placeholderKeywords, keyword)) && !idSuffixPattern.MatchString(name)
 }
 
 // isAllHalls reports whether a Hall cell means every hall. A hall with that name takes precedence.

@@ -21,12 +21,12 @@ func Export(document content.Document) ([]byte, error) {
 	return table.WriteWorkbook([]table.Sheet{
 		{Schema: eventSchema, Records: eventRecords},
 		table.NewSheet(hallsSchema, sortHalls(document.Halls), func(hall content.Hall) []any {
-			return []any{hall.ID, hall.Name}
+			return []any{formatID(hall.ID), hall.Name}
 		}),
 		newSessionsSheet(document, eventCalendar),
 		table.NewSheet(speakersSchema, document.Speakers, func(speaker content.Speaker) []any {
 			return []any{
-				speaker.ID, speaker.FullName, speaker.Title, speaker.Credentials, speaker.Affiliation, speaker.Country,
+				formatID(speaker.ID), speaker.FullName, speaker.Title, speaker.Credentials, speaker.Affiliation, speaker.Country,
 				speakersSchema.FindChoice(columnScope, string(speaker.Scope)), speaker.Bio, speaker.PhotoURL,
 			}
 		}),
@@ -38,10 +38,10 @@ func Export(document content.Document) ([]byte, error) {
 		}),
 		{Schema: venueSchema, Records: venueRecords},
 		table.NewSheet(hotelsSchema, document.Hotels, func(hotel content.Hotel) []any {
-			return []any{hotel.ID, hotel.Name, hotel.Description, hotel.DistanceKm, hotel.Lat, hotel.Lng, hotel.BookingURL}
+			return []any{formatID(hotel.ID), hotel.Name, hotel.Description, hotel.DistanceKm, hotel.Lat, hotel.Lng, hotel.BookingURL}
 		}),
 		table.NewSheet(attractionsSchema, document.Attractions, func(attraction content.Attraction) []any {
-			return []any{attraction.ID, attraction.Name, attraction.Description, attraction.ImageURL}
+			return []any{formatID(attraction.ID), attraction.Name, attraction.Description, attraction.ImageURL}
 		}),
 		table.NewSheet(contactsSchema, document.ContactChannels, func(channel content.ContactChannel) []any {
 			return []any{contactsSchema.FindChoice(columnKind, string(channel.Kind)), channel.Value, channel.Label}
@@ -58,7 +58,7 @@ func newSessionsSheet(document content.Document, eventCalendar calendar) table.S
 			speakerReferences[index] = speakers.formatReference(speakerID)
 		}
 		return []any{
-			session.ID, date, start, end, halls.formatReference(session.HallID), session.Room, session.Title,
+			formatID(session.ID), date, start, end, halls.formatReference(session.HallID), session.Room, session.Title,
 			sessionsSchema.FindChoice(columnType, string(session.Type)), strings.Join(speakerReferences, "; "), session.Description,
 		}
 	})

@@ -129,17 +129,25 @@ func assignIDsByName[T any](imported, published []T, getID func(*T) *string, get
 // newIDReader returns a function that reads the optional ID cell of a row. The exported form of a published ID
 // always gives that ID.
 func newIDReader[T any](published []T, getID func(*T) *string) func(*table.Row) string {
-	idsByStoredText := make(map[string]string, len(published))
+	idsByCellText := make(map[string]string, len(published))
 	for index := range published {
 		id := *getID(&published[index])
-		idsByStoredText[table.ToStoredText(id)] = id
+		idsByCellText[formatID(id)] = id
 	}
 	return func(row *table.Row) string {
-		if id, isPublished := idsByStoredText[row.GetText(columnID)]; isPublished {
+		if id, isPublished := idsByCellText[row.GetText(columnID)]; isPublished {
 			return id
 		}
 		return table.ParseOptional(row, columnID, cell.ParseIdentifier)
 	}
+}
+
+// formatID returns the exported form of id: id itself, or its hash if a cell would alter it.
+func formatID(id string) string {
+	if table.ToStoredText(id) != id {
+		return hashKey(id)
+	}
+	return id
 }
 
 // deriveNameID returns the slug of nameKey, or its hash if it has no Latin letter or digit.

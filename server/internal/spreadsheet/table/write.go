@@ -16,6 +16,9 @@ const (
 	optionalHeaderFillColor = "EFE6E1"
 )
 
+// numberDigitCount is the precision of a number cell. A number with more digits is written as text.
+const numberDigitCount = 15
+
 var numberFormats = map[Format]string{
 	FormatText:     "@",
 	FormatNumber:   "General",
@@ -96,6 +99,10 @@ func writeCell(file *excelize.File, sheetName, reference string, value any) erro
 			return nil
 		}
 		value = escapeText(ToStoredText(typed))
+	case float64:
+		if rounded, _ := strconv.ParseFloat(strconv.FormatFloat(typed, 'g', numberDigitCount, 64), 64); rounded != typed {
+			value = strconv.FormatFloat(typed, 'f', -1, 64)
+		}
 	case time.Duration:
 		// excelize writes a Duration with float32 precision, which makes 09:20 differ from a typed 09:20.
 		value = typed.Hours() / 24
