@@ -46,7 +46,7 @@ func (s *Service) planImport(list List, storedRows []*row) *importPlan {
 
 	for _, record := range list.Records {
 		record = normalizeRecord(record)
-		details := validate(record, list.HasProductsColumn)
+		details := validate(record, requirements{needsProducts: list.HasProductsColumn})
 		entry := entriesByID[record.RegistrationID]
 		if entry != nil && entry.next != nil {
 			details.addf(FieldRegistrationID, "Row %d has the same registration ID.", entry.record.Row)

@@ -55,8 +55,13 @@ func (e *fieldDetails) checkText(field Field, label, text string, maxLength int)
 	}
 }
 
-// validate checks a normalized record. An empty email, category or badge code is valid.
-func validate(record Record, requiresProducts bool) fieldDetails {
+// requirements tells which of the fields that an input may leave empty are required.
+type requirements struct {
+	needsEmail, needsProducts bool
+}
+
+// validate checks a normalized record. An empty category or badge code is always valid.
+func validate(record Record, required requirements) fieldDetails {
 	var details fieldDetails
 	if record.RegistrationID == "" {
 		details.addf(FieldRegistrationID, "The registration ID is missing.")
@@ -66,11 +71,14 @@ func validate(record Record, requiresProducts bool) fieldDetails {
 		details.addf(FieldFullName, "The name is missing.")
 	}
 	details.checkText(FieldFullName, "name", record.FullName, maxNameLength)
+	if required.needsEmail && record.Email == "" {
+		details.addf(FieldEmail, "The email is missing.")
+	}
 	if record.Email != "" && !normalize.IsValidEmail(record.Email) {
 		details.addf(FieldEmail, "%.80q is not an email address.", record.Email)
 	}
 	details.checkText(FieldCategory, "category", record.Category, maxCategoryLength)
-	if requiresProducts && len(record.Products) == 0 {
+	if required.needsProducts && len(record.Products) == 0 {
 		details.addf(FieldProducts, "The products are missing. Give at least one.")
 	}
 	if index := slices.IndexFunc(record.Products, isUnknownProduct); index >= 0 {

@@ -17,6 +17,12 @@ const (
 	generatedIDCharacterCount = 8
 )
 
+var (
+	// putRequirements includes the email, because a request without one would erase the stored address.
+	putRequirements     = requirements{needsEmail: true, needsProducts: true}
+	consoleRequirements = requirements{needsProducts: true}
+)
+
 // Record is the input for one registration.
 type Record struct {
 	// Row is the 1-based row number in the imported file.
@@ -34,7 +40,8 @@ func normalizeRecord(record Record) Record {
 // Put adds or updates a registration for the registration website. A field that was corrected in the console changes
 // only if fields differs from the previous Put or Import. It returns ErrInvalid or ErrBadgeCodeConflict.
 func (s *Service) Put(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
-	return s.save(ctx, Record{RegistrationID: registrationID, Fields: fields}, func(stored *row, record Record) (*row, error) {
+	record := Record{RegistrationID: registrationID, Fields: fields}
+	return s.save(ctx, record, putRequirements, func(stored *row, record Record) (*row, error) {
 		return s.applyRecord(stored, record), nil
 	})
 }
@@ -45,7 +52,8 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 	if normalize.Trim(registrationID) == "" {
 		registrationID = generatedIDPrefix + rand.Text()[:generatedIDCharacterCount]
 	}
-	return s.save(ctx, Record{RegistrationID: registrationID, Fields: fields}, func(stored *row, record Record) (*row, error) {
+	record := Record{RegistrationID: registrationID, Fields: fields}
+	return s.save(ctx, record, consoleRequirements, func(stored *row, record Record) (*row, error) {
 		if stored != nil {
 			return nil, ErrAlreadyExists.WithDetails(apperror.Detail{
 				Path: string(FieldRegistrationID), Message: fmt.Sprintf("This is the registration ID of %s.", stored.FullName),
@@ -58,11 +66,12 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 // Correct changes a registration from the console. The changed fields survive a Put or Import that repeats its
 // previous values. It returns ErrInvalid, ErrNotFound or ErrBadgeCodeConflict.
 func (s *Service) Correct(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
-	return s.save(ctx, Record{RegistrationID: registrationID, Fields: fields}, func(stored *row, record Record) (*row, error) {
+	record := Record{RegistrationID: registrationID, Fields: fields}
+	return s.save(ctx, record, consoleRequirements, func(stored *row, record Record) (*row, error) {
 		if stored == nil {
 			return nil, ErrNotFound
 		}
-		return newRow(record.RegistrationID, fillAbsentFields(record.Fields, stored.Fields), stored.SourceFields), nil
+		return applyCorrection(stored, record.Fields), nil
 	})
 }
 
@@ -94,10 +103,17 @@ func (s *Service) applyRecord(stored *row, record Record) *row {
 	return newRow(record.RegistrationID, mergeFields(stored.Fields, stored.SourceFields, incoming), incoming)
 }
 
+// applyCorrection returns the row that results from a console correction, which leaves the source fields unchanged.
+func applyCorrection(stored *row, fields Fields) *row {
+	return newRow(stored.RegistrationID, fillAbsentFields(fields, stored.Fields), stored.SourceFields)
+}
+
 // save validates record and stores the row that buildRow derives from it and from the stored row, which may be nil.
-func (s *Service) save(ctx context.Context, record Record, buildRow func(*row, Record) (*row, error)) (Registration, error) {
+func (s *Service) save(
+	ctx context.Context, record Record, required requirements, buildRow func(*row, Record) (*row, error),
+) (Registration, error) {
 	record = normalizeRecord(record)
-	if details := validate(record, true); len(details) > 0 {
+	if details := validate(record, required); len(details) > 0 {
 		return Registration{}, ErrInvalid.WithDetails(details...)
 	}
 

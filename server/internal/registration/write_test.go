@@ -174,3 +174,9 @@ func TestDeleteRemovesRegistration(t *testing.T) {
 	assert.ErrorIs(t, err, registration.ErrNotFound)
 	assert.ErrorIs(t, service.Delete(t.Context(), "R-1"), registration.ErrNotFound)
 }
+
+func TestPutWithoutEmailIsRefused(t *testing.T) {
+	_, err := newService(t).Put(t.Context(), "R-1", registrationtest.NewFields("Omar Said", " "))
+
+	assert.Equal(t, []apperror.Detail{{Path: "email", Message: "The email is missing."}}, getDetails(t, err))
+}

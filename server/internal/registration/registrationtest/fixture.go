@@ -33,10 +33,14 @@ func NewFields(fullName, email string) registration.Fields {
 	}
 }
 
-// Put stores a registration and fails the test on an error.
+// Put stores a registration and fails the test on an error. One without an email is added as in the console.
 func Put(t testing.TB, service *registration.Service, registrationID string, fields registration.Fields) registration.Registration {
 	t.Helper()
-	stored, err := service.Put(t.Context(), registrationID, fields)
+	save := service.Put
+	if fields.Email == "" {
+		save = service.Add
+	}
+	stored, err := save(t.Context(), registrationID, fields)
 	require.NoError(t, err)
 	return stored
 }
