@@ -201,7 +201,11 @@ paths:
               required: [file]
               properties:
                 file: { type: string, format: binary, description: An .xlsx or .csv file. }
-                sheet: { type: string, description: 'The sheet that a .csv file holds, such as Sessions.' }
+                sheet:
+                  {
+                    type: string,
+                    description: 'The sheet that a .csv file holds, such as Sessions.',
+                  }
       responses:
         '200': { $ref: '#/components/responses/Published' }
         '400': { $ref: '#/components/responses/Malformed' }
@@ -440,7 +444,8 @@ paths:
 
 components:
   securitySchemes:
-    attendeeToken: { type: http, scheme: bearer, bearerFormat: JWT, description: From POST /auth/verify. }
+    attendeeToken:
+      { type: http, scheme: bearer, bearerFormat: JWT, description: From POST /auth/verify. }
     adminKey: { type: http, scheme: bearer, description: The ADMIN_API_KEY setting. }
     checkInKey: { type: http, scheme: bearer, description: The CHECK_IN_API_KEY setting. }
 
@@ -556,7 +561,8 @@ components:
       properties:
         message: { type: string, minLength: 1 }
         path: { type: string }
-        relatedPath: { type: string, description: 'The other record, when the detail concerns two.' }
+        relatedPath:
+          { type: string, description: 'The other record, when the detail concerns two.' }
         sheet: { type: string }
         row: { type: integer, minimum: 1 }
         column: { type: string, description: The column's header. }
@@ -571,7 +577,8 @@ components:
     Content:
       type: object
       additionalProperties: false
-      required: [event, halls, sessions, speakers, products, venue, hotels, attractions, contactChannels]
+      required:
+        [event, halls, sessions, speakers, products, venue, hotels, attractions, contactChannels]
       properties:
         event: { $ref: '#/components/schemas/Event' }
         halls: { type: array, items: { $ref: '#/components/schemas/Hall' } }
@@ -688,9 +695,25 @@ components:
       required: [id, day, startsAt, endsAt, hallId, room, title, type, speakerIds, updatedAt]
       properties:
         id: { type: string, minLength: 1 }
-        day: { type: integer, enum: [1, 2], readOnly: true, description: The event day on which the session starts. }
-        startsAt: { type: string, format: date-time, description: Returned with the event time zone's offset. }
-        endsAt: { type: string, format: date-time, description: Returned with the event time zone's offset. }
+        day:
+          {
+            type: integer,
+            enum: [1, 2],
+            readOnly: true,
+            description: The event day on which the session starts.,
+          }
+        startsAt:
+          {
+            type: string,
+            format: date-time,
+            description: Returned with the event time zone's offset.,
+          }
+        endsAt:
+          {
+            type: string,
+            format: date-time,
+            description: Returned with the event time zone's offset.,
+          }
         hallId: { type: string, minLength: 1 }
         room: { type: string, description: Always present; may be empty. }
         title: { type: string, minLength: 1 }
@@ -715,7 +738,8 @@ components:
         scope: { type: string, enum: [international, national] }
         bio: { type: string, minLength: 1 }
         photoUrl: { $ref: '#/components/schemas/ImageUrl' }
-        sessionIds: { type: array, items: { type: string }, readOnly: true, description: In order of start. }
+        sessionIds:
+          { type: array, items: { type: string }, readOnly: true, description: In order of start. }
     Product:
       type: object
       additionalProperties: false
@@ -824,7 +848,7 @@ components:
             properties:
               contentVersion: { type: integer, format: int64, minimum: 1 }
               publishedAt: { type: string, format: date-time }
-              publishedBy: { type: string, description: 'An organiser''s email, or `API`.' }
+              publishedBy: { type: string, description: "An organiser's email, or `API`." }
     UploadedFile:
       type: object
       additionalProperties: false
@@ -893,7 +917,8 @@ components:
         category: { type: string }
         products: { type: array, items: { $ref: '#/components/schemas/ProductKind' } }
         status: { $ref: '#/components/schemas/RegistrationStatus' }
-        badgeCode: { type: string, description: 'If absent, the stored code is kept or one is derived.' }
+        badgeCode:
+          { type: string, description: 'If absent, the stored code is kept or one is derived.' }
     RegistrationRecord:
       description: One order, as stored.
       type: object
@@ -944,7 +969,12 @@ components:
         badgeCode: { type: string }
         registrationId: { type: string, description: Admits an attendee who was found by name. }
         scanId: { type: string, description: Unique to this scan and chosen by the scanner. }
-        scannedAt: { type: string, format: date-time, description: Defaults to now. Lets a scanner upload later. }
+        scannedAt:
+          {
+            type: string,
+            format: date-time,
+            description: Defaults to now. Lets a scanner upload later.,
+          }
     CheckIn:
       type: object
       additionalProperties: false
@@ -960,7 +990,8 @@ components:
             - not_registered_for_congress
             - not_event_day
             - unknown_badge
-        checkedInAt: { type: string, format: date-time, description: The day's first accepted scan. }
+        checkedInAt:
+          { type: string, format: date-time, description: The day's first accepted scan. }
         attendee: { $ref: '#/components/schemas/Attendee' }
     Attendee:
       type: object

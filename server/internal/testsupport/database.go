@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"fmt"
 	"net/url"
 	"os"
 	"strings"
@@ -67,4 +68,18 @@ func executeOnServer(t testing.TB, statement string) {
 	defer func() { require.NoError(t, connection.Close(ctx)) }()
 	_, err = connection.Exec(ctx, statement)
 	require.NoError(t, err)
+}
+
+// SetDatabaseAvailable simulates an outage of one test database: with isAvailable false it ends the database's
+// sessions and refuses new ones.
+func SetDatabaseAvailable(t testing.TB, databaseURL string, isAvailable bool) {
+	t.Helper()
+	config, err := pgx.ParseConfig(databaseURL)
+	require.NoError(t, err)
+	executeOnServer(t, fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", config.Database, isAvailable))
+	if !isAvailable {
+		const terminationTimeoutMs = 10_000
+		executeOnServer(t, fmt.Sprintf("SELECT pg_terminate_backend(pid, %d) FROM pg_stat_activity WHERE datname = '%s'",
+			terminationTimeoutMs, config.Database))
+	}
 }

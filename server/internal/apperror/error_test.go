@@ -1,0 +1,42 @@
+package apperror_test
+
+import (
+	"fmt"
+	"io"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"congressagenda/internal/apperror"
+)
+
+func TestWrappedCopyMatchesSentinelAndCause(t *testing.T) {
+	sentinel := apperror.New(apperror.KindConflict, "conflict", "Conflict.")
+
+	err := fmt.Errorf("publish: %w", sentinel.WithCause(io.EOF))
+
+	require.ErrorIs(t, err, sentinel)
+	require.ErrorIs(t, err, io.EOF)
+	require.NotErrorIs(t, err, apperror.New(apperror.KindConflict, "other", "Other."))
+	assert.NoError(t, sentinel.Cause, "the sentinel must stay unmodified")
+}
+
+func TestCollectorKeepsTheFirstDetails(t *testing.T) {
+	var collector apperror.Collector
+	for index := range 2 * apperror.MaxDetailCount {
+		collector.Addf("path", "error %d", index)
+	}
+
+	actual, ok := apperror.As(collector.Err("invalid", "Invalid."))
+
+	require.True(t, ok)
+	require.Len(t, actual.Details, apperror.MaxDetailCount)
+	assert.Equal(t, "error 99", actual.Details[99].Message)
+}
+
+func TestEmptyCollectorHasNoError(t *testing.T) {
+	var collector apperror.Collector
+
+	assert.NoError(t, collector.Err("invalid", "Invalid."))
+}
