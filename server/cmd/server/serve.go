@@ -94,7 +94,7 @@ func createDependencies(
 // serveHTTP serves until ctx is cancelled, and then waits up to shutdownTimeout for the requests in progress.
 func serveHTTP(ctx context.Context, app *fiber.App, listener net.Listener, logger *slog.Logger) error {
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- app.Listener(listener) }()
+	go func() { serveErrors <- app.Listener(httpapi.WrapListener(listener)) }()
 	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 
 	select {

@@ -16,10 +16,8 @@ import (
 
 // client sends only the Accept-Encoding that a test sets, and leaves no idle connection.
 var client = &http.Client{
-	Timeout: waitTimeout,
-	Transport: &http.Transport{
-		DisableCompression: true, DisableKeepAlives: true, ExpectContinueTimeout: waitTimeout,
-	},
+	Timeout:   waitTimeout,
+	Transport: &http.Transport{DisableCompression: true, DisableKeepAlives: true},
 }
 
 type request struct {

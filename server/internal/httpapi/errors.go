@@ -74,6 +74,10 @@ func (a *api) handleError(c *fiber.Ctx, err error) error {
 	if status == fiber.StatusUnauthorized {
 		c.Set(fiber.HeaderWWWAuthenticate, "Bearer")
 	}
+	if status == fiber.StatusRequestEntityTooLarge {
+		c.Context().SetConnectionClose()
+		enableLingeringClose(c.Context().Conn())
+	}
 	if publicError.RetryAfter > 0 {
 		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(publicError.RetryAfter.Seconds()))))
 	}

@@ -60,7 +60,7 @@ func startInstance(t *testing.T, databaseURL string, configure ...func(*httpapi.
 	server.address = listener.Addr().String()
 
 	var background sync.WaitGroup
-	background.Go(func() { _ = server.app.Listener(listener) })
+	background.Go(func() { _ = server.app.Listener(httpapi.WrapListener(listener)) })
 	background.Go(func() { server.Content.Poll(t.Context(), server.Logger) })
 	t.Cleanup(func() {
 		require.NoError(t, server.app.ShutdownWithTimeout(waitTimeout))
