@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+
+import { selectZoneLabel } from '../../util/state/contentSlice';
+import HallDot from '../agenda/HallDot';
+import Text from '../ui/Text';
+import { GUTTER_WIDTH } from './TimeLines';
+
+/** The fixed row of hall names. It follows the columns' horizontal `scrollOffset`. */
+export default function HallLabels({ columns, scrollOffset }) {
+  const zoneLabel = useSelector(selectZoneLabel);
+  const scrollStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -scrollOffset.get() }],
+  }));
+
+  return (
+    <View style={styles.row}>
+      <Text variant="caption" color="textMuted" allowFontScaling={false} style={styles.zone}>
+        {zoneLabel}
+      </Text>
+      <View style={styles.viewport}>
+        <Animated.View style={[styles.row, scrollStyle]}>
+          {columns.map(({ hall, width }) => (
+            <View key={hall.id} style={[styles.label, { width }]}>
+              <HallDot hall={hall} />
+              <Text variant="captionStrong" numberOfLines={2} style={styles.name}>
+                {hall.name}
+              </Text>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 36 },
+  zone: { width: GUTTER_WIDTH, paddingLeft: 16, fontSize: 11, lineHeight: 13 },
+  viewport: { flex: 1, overflow: 'hidden' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 6 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { useToast, useToastState } from '../../context/ToastContext';
+import { useContentPadding } from './layout';
+import { RADIUS } from './theme';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+export default function ToastHost() {
+  const { toast, bottomOffset } = useToastState();
+  const { hideToast } = useToast();
+  const paddingHorizontal = useContentPadding();
+
+  // The Snackbar's live region announces on Android only.
+  useEffect(() => {
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      action={toast.action}
+      duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      elevation={0}
+      onDismiss={() => hideToast(toast.id)}
+      wrapperStyle={{ bottom: bottomOffset, paddingBottom: 0, paddingHorizontal }}
+      style={styles.snackbar}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: { marginHorizontal: 0, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,31 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from './theme';
+
+const TABLET_MIN_WIDTH = 768;
+const COLUMN_MAX_WIDTH = 680;
+
+export function useIsTablet() {
+  return useWindowDimensions().width >= TABLET_MIN_WIDTH;
+}
+
+/** Returns the horizontal padding that clears the safe area and centres the text column. */
+export function useContentPadding() {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(SPACING.screen + Math.max(left, right), (width - COLUMN_MAX_WIDTH) / 2);
+}
+
+/** Returns the height of the tab bar under the current screen, or 0 outside the tabs. */
+export function useTabBarHeight() {
+  return useContext(BottomTabBarHeightContext) ?? 0;
+}
+
+/** Returns the bottom safe-area inset that the current screen has to clear itself. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useTabBarHeight() > 0 ? 0 : bottom;
+}

@@ -1,0 +1,36 @@
+// Letters that NFD does not decompose, Arabic spelling variants, and the tatweel.
+const LETTER_REPLACEMENTS = {
+  ø: 'o',
+  ł: 'l',
+  ß: 'ss',
+  ı: 'i',
+  đ: 'd',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+  '\u0649': '\u064A',
+  '\u0629': '\u0647',
+  '\u0640': '',
+};
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** Returns `text` without case or accents. */
+export function createSearchKey(text) {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]);
+}
+
+/**
+ * Indexes `items` once and returns a function that finds those whose fields contain every word of
+ * a query, in their original order.
+ */
+export function createSearch(items, getFields) {
+  const keys = items.map((item) => createSearchKey(getFields(item).join('\n')));
+  return (query) => {
+    const words = createSearchKey(query).split(/\s+/).filter(Boolean);
+    return items.filter((_, index) => words.every((word) => keys[index].includes(word)));
+  };
+}
