@@ -910,11 +910,11 @@ components:
         checkedInAt: { type: string, format: date-time }
     RegistrationInput:
       type: object
-      required: [fullName, email, category, products, status]
+      required: [fullName, email, products, status]
       properties:
         fullName: { type: string }
         email: { type: string }
-        category: { type: string }
+        category: { type: string, description: 'If absent, the stored category is kept or is Attendee.' }
         products: { type: array, items: { $ref: '#/components/schemas/ProductKind' } }
         status: { $ref: '#/components/schemas/RegistrationStatus' }
         badgeCode:
@@ -957,6 +957,7 @@ components:
       properties:
         registrationId: { type: string }
         fullName: { type: string }
+        row: { type: integer, minimum: 1 }
         field: { type: string, enum: [email, status, products] }
         oldValue: { type: string }
         newValue: { type: string }

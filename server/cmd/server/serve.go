@@ -9,16 +9,19 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v2"
-	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
+	"congressagenda/internal/auth"
 	"congressagenda/internal/broadcast"
+	"congressagenda/internal/checkin"
 	"congressagenda/internal/config"
 	"congressagenda/internal/content"
 	"congressagenda/internal/database"
 	"congressagenda/internal/files"
 	"congressagenda/internal/httpapi"
+	"congressagenda/internal/mail"
+	"congressagenda/internal/registration"
 )
 
 const (
@@ -39,15 +42,16 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, l
 		return err
 	}
 
-	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	mailQueue, err := mail.StartQueue(mail.Options{
+		RedisURL: settings.RedisURL, SMTPURL: settings.SMTPURL, From: settings.MailFrom, Secret: settings.TokenSecret,
+		Logger: logger, Now: time.Now,
+	})
 	if err != nil {
-		return fmt.Errorf("parse REDIS_URL: %w", err)
+		return err
 	}
-	redisOptions.ContextTimeoutEnabled = true
-	redisClient := redis.NewClient(redisOptions)
-	defer func() { err = errors.Join(err, redisClient.Close()) }()
+	defer func() { err = errors.Join(err, mailQueue.Close()) }()
 
-	dependencies, err := createDependencies(ctx, settings, db, redisClient, logger)
+	dependencies, err := createDependencies(ctx, settings, db, mailQueue, logger)
 	if err != nil {
 		return err
 	}
@@ -58,12 +62,16 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, l
 		dependencies.Content.Poll(groupContext, logger)
 		return nil
 	})
+	group.Go(func() error {
+		dependencies.Auth.RunCleanup(groupContext, logger)
+		return nil
+	})
 	group.Go(func() error { return serveHTTP(groupContext, httpapi.New(dependencies), listener, logger) })
 	return group.Wait()
 }
 
 func createDependencies(
-	ctx context.Context, settings config.Config, db *gorm.DB, redisClient *redis.Client, logger *slog.Logger,
+	ctx context.Context, settings config.Config, db *gorm.DB, mailQueue *mail.Queue, logger *slog.Logger,
 ) (httpapi.Dependencies, error) {
 	fileService, err := files.NewService(settings.FilesDirectory)
 	if err != nil {
@@ -77,16 +85,26 @@ func createDependencies(
 		return httpapi.Dependencies{}, err
 	}
 
+	registrations := registration.NewService(db, contentService, settings.BadgeSecret)
+	authService := auth.NewService(auth.Options{
+		DB: db, Mailer: mailQueue, Registrations: registrations, Secret: settings.TokenSecret, Now: time.Now,
+		Staff: auth.Staff{OrganiserEmails: settings.OrganiserEmails, CheckInStaffEmails: settings.CheckInStaffEmails},
+	})
+
 	return httpapi.Dependencies{
-		Logger:      logger,
-		AdminAPIKey: settings.AdminAPIKey,
-		CORSOrigins: settings.CORSOrigins,
-		Content:     contentService,
-		Files:       fileService,
-		Updates:     updates,
+		Logger:        logger,
+		AdminAPIKey:   settings.AdminAPIKey,
+		CheckInAPIKey: settings.CheckInAPIKey,
+		CORSOrigins:   settings.CORSOrigins,
+		Content:       contentService,
+		Files:         fileService,
+		Updates:       updates,
+		Auth:          authService,
+		Registrations: registrations,
+		CheckIns:      checkin.NewService(db, registrations, time.Now),
 		ReadinessChecks: []httpapi.ReadinessCheck{
 			{Name: "PostgreSQL", Ping: func(ctx context.Context) error { return database.Ping(ctx, db) }},
-			{Name: "Redis", Ping: func(ctx context.Context) error { return redisClient.Ping(ctx).Err() }},
+			{Name: "Redis", Ping: mailQueue.Ping},
 		},
 	}, nil
 }

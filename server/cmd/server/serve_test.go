@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"log/slog"
-	"net"
 	"net/http"
 	"testing"
 
@@ -19,9 +18,9 @@ func startServer(t *testing.T, redisURL string) (baseURL string) {
 	t.Helper()
 	settings := config.Config{
 		DatabaseURL: testsupport.CreateEmptyDatabase(t), RedisURL: redisURL, FilesDirectory: t.TempDir(),
+		SMTPURL: testsupport.StartSMTP(t).URL, MailFrom: "codes@example.com", TokenSecret: "token-secret-for-tests-0123456789a",
 	}
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+	listener := testsupport.ListenOnLoopback(t)
 	ctx, cancel := context.WithCancel(t.Context())
 	serveErrors := make(chan error, 1)
 	go func() {

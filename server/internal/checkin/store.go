@@ -4,15 +4,13 @@ import (
 	"context"
 	"database/sql"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"time"
 
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
-)
 
-const foreignKeyViolationCode = "23503"
+	"congressagenda/internal/database"
+)
 
 // RecordedScan is an entry of the scan log.
 type RecordedScan struct {
@@ -47,7 +45,7 @@ func (s *Service) insertScan(ctx context.Context, scan decidedScan) (bool, error
 		sql.NullTime{Time: scan.CheckedInAt, Valid: isAccepted},
 		string(attendeeJSON),
 	)
-	if serverError, ok := errors.AsType[*pgconn.PgError](result.Error); ok && serverError.Code == foreignKeyViolationCode {
+	if database.IsForeignKeyViolation(result.Error) {
 		return false, nil
 	}
 	return result.RowsAffected == 1, result.Error

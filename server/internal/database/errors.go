@@ -13,7 +13,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-const uniqueViolationCode = "23505"
+const foreignKeyViolationCode = "23503"
 
 // unavailableClasses are the SQLSTATE classes for connection exception, insufficient resources and
 // operator intervention.
@@ -40,8 +40,8 @@ func IsUnavailable(err error) bool {
 	return slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
 }
 
-// IsUniqueViolation reports whether err is a violation of the unique constraint named constraintName.
-func IsUniqueViolation(err error, constraintName string) bool {
+// IsForeignKeyViolation reports whether err means that a statement referred to a row that does not exist.
+func IsForeignKeyViolation(err error) bool {
 	serverError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && serverError.Code == uniqueViolationCode && serverError.ConstraintName == constraintName
+	return ok && serverError.Code == foreignKeyViolationCode
 }

@@ -8,9 +8,12 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 
+	"congressagenda/internal/auth"
 	"congressagenda/internal/broadcast"
+	"congressagenda/internal/checkin"
 	"congressagenda/internal/content"
 	"congressagenda/internal/files"
+	"congressagenda/internal/registration"
 )
 
 const (
@@ -25,13 +28,17 @@ const (
 
 // Dependencies holds the settings and services that the routes use.
 type Dependencies struct {
-	Logger      *slog.Logger
-	AdminAPIKey string
-	CORSOrigins []string
+	Logger        *slog.Logger
+	AdminAPIKey   string
+	CheckInAPIKey string
+	CORSOrigins   []string
 
 	Content         *content.Service
 	Files           *files.Service
 	Updates         *broadcast.Hub
+	Auth            *auth.Service
+	Registrations   *registration.Service
+	CheckIns        *checkin.Service
 	ReadinessChecks []ReadinessCheck
 }
 
@@ -83,9 +90,18 @@ func (a *api) registerRoutes(app *fiber.App) {
 	app.Use(a.logSuccess, disableCaching, rejectContentEncoding, setRequestDeadline)
 	app.Get("/health/ready", a.getReadiness)
 
+	app.Post("/auth/request-code", a.requestCode)
+	app.Post("/auth/verify", a.verifyCode)
+	app.Get("/registration", a.requireAttendeeToken(), a.getRegistration)
+	app.Post("/check-ins", requireBearerKey(a.CheckInAPIKey), a.createCheckIn)
+
 	admin := app.Group("/admin", requireBearerKey(a.AdminAPIKey))
 	admin.Put("/content", a.publishContent)
 	admin.Get("/content/versions", a.listContentVersions)
 	admin.Post("/content/versions/:version/restore", a.restoreContentVersion)
 	admin.Post("/files", a.uploadFile)
+	admin.Get("/registrations", a.searchRegistrations)
+	admin.Put("/registrations/:registrationId", a.putRegistration)
+	admin.Delete("/registrations/:registrationId", a.deleteRegistration)
+	admin.Post("/sign-in-resets", a.resetSignInLimits)
 }

@@ -31,6 +31,11 @@ func SearchKey(text string) string {
 	return strings.Join(strings.Fields(Digits(letterReplacer.Replace(unmarked))), " ")
 }
 
+// IsHonorific reports whether word, a SearchKey with or without trailing punctuation, may precede a person's name.
+func IsHonorific(word string) bool {
+	return honorifics[strings.TrimRightFunc(word, unicode.IsPunct)]
+}
+
 // PersonNameKey returns the SearchKey of name without punctuation and leading honorifics.
 // The last word is always kept.
 func PersonNameKey(name string) string {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"slices"
 	"strings"
-	"unicode"
 
 	"congressagenda/internal/normalize"
 )
@@ -48,7 +47,7 @@ func buildSearchCondition(query string) (condition string, arguments []any) {
 	if slices.ContainsFunc(words, func(word string) bool { return !IsPlainText(word) }) {
 		return "FALSE", nil
 	}
-	for len(words) > 1 && isHonorific(words[0]) {
+	for len(words) > 1 && normalize.IsHonorific(words[0]) {
 		words = words[1:]
 	}
 
@@ -58,9 +57,4 @@ func buildSearchCondition(query string) (condition string, arguments []any) {
 		arguments = append(arguments, word)
 	}
 	return strings.Join(conditions, " AND "), arguments
-}
-
-// isHonorific reports whether normalize.PersonNameKey drops word from the start of a name.
-func isHonorific(word string) bool {
-	return strings.ContainsFunc(word, unicode.IsLetter) && normalize.PersonNameKey(word+" name") == "name"
 }

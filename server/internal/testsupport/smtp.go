@@ -35,7 +35,7 @@ type SMTPServer struct {
 // StartSMTP starts an SMTPServer on a free port, and stops it when the test ends.
 func StartSMTP(t testing.TB) *SMTPServer {
 	t.Helper()
-	listener := listenOnLoopback(t)
+	listener := ListenOnLoopback(t)
 	t.Cleanup(func() { require.NoError(t, listener.Close()) })
 
 	server := &SMTPServer{URL: "smtp://" + listener.Addr().String(), t: t, messagesByRecipient: map[string][][]byte{}}

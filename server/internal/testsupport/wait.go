@@ -27,12 +27,13 @@ func WaitUntil(t testing.TB, description string, condition func() bool) {
 // FindFreeAddress returns a loopback host:port on which nothing listens.
 func FindFreeAddress(t testing.TB) string {
 	t.Helper()
-	listener := listenOnLoopback(t)
+	listener := ListenOnLoopback(t)
 	require.NoError(t, listener.Close())
 	return listener.Addr().String()
 }
 
-func listenOnLoopback(t testing.TB) net.Listener {
+// ListenOnLoopback returns a listener on a free loopback port. The caller closes it.
+func ListenOnLoopback(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)

@@ -1,0 +1,47 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"time"
+	"unicode/utf8"
+
+	"github.com/gofiber/fiber/v2"
+
+	"congressagenda/internal/apperror"
+)
+
+var errInvalidBody = apperror.New(apperror.KindInvalid, "invalid_request", "The request has a value of the wrong type.")
+
+// decodeJSONBody decodes a JSON object. Unlike Ctx.BodyParser it accepts no other format and names a mistyped field.
+func decodeJSONBody[T any](c *fiber.Ctx) (T, error) {
+	var value T
+	// json.Unmarshal would silently replace the characters of a name in another encoding.
+	if !utf8.Valid(c.Body()) {
+		return value, errMalformed.WithDetails(apperror.Detail{Message: "The body must be encoded as UTF-8."})
+	}
+	err := json.Unmarshal(c.Body(), &value)
+	if err == nil {
+		return value, nil
+	}
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
+		return value, errInvalidBody.WithDetails(apperror.Detail{
+			Path: typeError.Field, Message: typeError.Field + " has a value of the wrong JSON type.",
+		})
+	}
+	return value, errMalformed.WithDetails(apperror.Detail{Message: "The body must be a JSON object."})
+}
+
+// parseOptionalTimestamp returns the zero time for empty text.
+func parseOptionalTimestamp(name, text string) (time.Time, error) {
+	if text == "" {
+		return time.Time{}, nil
+	}
+	instant, err := time.Parse(time.RFC3339, text)
+	if err != nil {
+		return time.Time{}, errInvalidBody.WithDetails(apperror.Detail{
+			Path: name, Message: name + " must be a date and time with an offset, such as 2026-12-04T08:42:00+02:00.",
+		})
+	}
+	return instant, nil
+}
