@@ -22,6 +22,7 @@ import (
 	"congressagenda/internal/httpapi"
 	"congressagenda/internal/mail"
 	"congressagenda/internal/registration"
+	"congressagenda/internal/spreadsheet"
 )
 
 const (
@@ -102,6 +103,7 @@ func createDependencies(
 		Auth:          authService,
 		Registrations: registrations,
 		CheckIns:      checkin.NewService(db, registrations, time.Now),
+		Spreadsheets:  spreadsheet.NewService(contentService, registrations),
 		ReadinessChecks: []httpapi.ReadinessCheck{
 			{Name: "PostgreSQL", Ping: func(ctx context.Context) error { return database.Ping(ctx, db) }},
 			{Name: "Redis", Ping: mailQueue.Ping},

@@ -14,6 +14,7 @@ import (
 	"congressagenda/internal/content"
 	"congressagenda/internal/files"
 	"congressagenda/internal/registration"
+	"congressagenda/internal/spreadsheet"
 )
 
 const (
@@ -39,6 +40,7 @@ type Dependencies struct {
 	Auth            *auth.Service
 	Registrations   *registration.Service
 	CheckIns        *checkin.Service
+	Spreadsheets    *spreadsheet.Service
 	ReadinessChecks []ReadinessCheck
 }
 
@@ -97,10 +99,14 @@ func (a *api) registerRoutes(app *fiber.App) {
 
 	admin := app.Group("/admin", requireBearerKey(a.AdminAPIKey))
 	admin.Put("/content", a.publishContent)
+	admin.Post("/content/import", a.importContent)
+	admin.Get("/content/export", a.exportContent)
 	admin.Get("/content/versions", a.listContentVersions)
 	admin.Post("/content/versions/:version/restore", a.restoreContentVersion)
 	admin.Post("/files", a.uploadFile)
 	admin.Get("/registrations", a.searchRegistrations)
+	admin.Post("/registrations/import", a.importRegistrations)
+	admin.Get("/registrations/export", a.exportRegistrations)
 	admin.Put("/registrations/:registrationId", a.putRegistration)
 	admin.Delete("/registrations/:registrationId", a.deleteRegistration)
 	admin.Post("/sign-in-resets", a.resetSignInLimits)

@@ -20,6 +20,7 @@ import (
 	"congressagenda/internal/mail"
 	"congressagenda/internal/registration"
 	"congressagenda/internal/registration/registrationtest"
+	"congressagenda/internal/spreadsheet"
 	"congressagenda/internal/testsupport"
 )
 
@@ -113,6 +114,7 @@ func (s *testServer) createDependencies() httpapi.Dependencies {
 		Auth:          authService,
 		Registrations: registrations,
 		CheckIns:      checkin.NewService(db, registrations, s.clock.Now),
+		Spreadsheets:  spreadsheet.NewService(contentService, registrations),
 		ReadinessChecks: []httpapi.ReadinessCheck{
 			{Name: "PostgreSQL", Ping: func(ctx context.Context) error { return database.Ping(ctx, db) }},
 		},
