@@ -33,16 +33,20 @@ func (s *Service) insertScan(ctx context.Context, scan decidedScan) (bool, error
 	if err != nil {
 		return false, fmt.Errorf("encode attendee: %w", err)
 	}
-	isAccepted := scan.Result.IsAccepted()
+	var attendanceDate string
+	if scan.Result.IsAccepted() {
+		attendanceDate = scan.ScannedAt.Format(time.DateOnly)
+	}
+	// pgx encodes a plain string faster than an sql.NullString.
 	result := s.db.WithContext(ctx).Exec(`INSERT INTO scans
 		(scan_id, registration_id, scanned_at, attendance_date, result, checked_in_at, attendee)
-		VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`,
+		VALUES (?, NULLIF(?, ''), ?, NULLIF(?, '')::date, ?, ?, ?) ON CONFLICT DO NOTHING`,
 		scan.scanID,
-		sql.NullString{String: scan.registrationID, Valid: scan.registrationID != ""},
+		scan.registrationID,
 		scan.ScannedAt,
-		sql.NullString{String: scan.ScannedAt.Format(time.DateOnly), Valid: isAccepted},
+		attendanceDate,
 		string(scan.Result),
-		sql.NullTime{Time: scan.CheckedInAt, Valid: isAccepted},
+		sql.NullTime{Time: scan.CheckedInAt, Valid: scan.Result.IsAccepted()},
 		string(attendeeJSON),
 	)
 	if database.IsForeignKeyViolation(result.Error) {

@@ -33,7 +33,7 @@ func (c payloadCipher) encryptMessage(message CodeMessage) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	return c.aead.Seal(nil, nil, plaintext, nil), nil
+	return c.aead.Seal(nil, nil, plaintext, nil), nil //nolint:gosec // NewGCMWithRandomNonce generates the nonce.
 }
 
 func (c payloadCipher) decryptMessage(payload []byte) (CodeMessage, error) {

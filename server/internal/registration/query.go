@@ -16,17 +16,14 @@ type keyedRegistration struct {
 }
 
 const selectRegistrations = `SELECT registration_id, full_name, email, category, products, status, badge_code, person_key,
-	(SELECT min(scanned_at) FROM scans WHERE registration_id = r.registration_id AND attendance_date = ?),
-	(SELECT min(scanned_at) FROM scans WHERE registration_id = r.registration_id AND attendance_date = ?)
+	(SELECT min(scanned_at) FROM scans WHERE registration_id = r.registration_id AND attendance_date = NULLIF(?, '')::date),
+	(SELECT min(scanned_at) FROM scans WHERE registration_id = r.registration_id AND attendance_date = NULLIF(?, '')::date)
 	FROM registrations r `
 
 // queryRegistrations reads registrations with their attendance in one round trip. clauses follows the FROM clause.
 func (s *Service) queryRegistrations(ctx context.Context, clauses string, arguments ...any) ([]keyedRegistration, error) {
 	event, location := s.GetEvent()
-	dates := []any{
-		sql.NullString{String: event.StartDate, Valid: event.StartDate != ""},
-		sql.NullString{String: event.EndDate, Valid: event.EndDate != ""},
-	}
+	dates := []any{event.StartDate, event.EndDate}
 	rows, err := s.db.WithContext(ctx).Raw(selectRegistrations+clauses, slices.Concat(dates, arguments)...).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("query registrations: %w", err)
