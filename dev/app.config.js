@@ -1,11 +1,3 @@
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+const sharedConfig = require('../app.shared.config');
 
-module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  platforms: ['ios', 'android', 'web'],
-};
+module.exports = { ...sharedConfig, platforms: ['ios', 'android', 'web'] };
