@@ -1,0 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { formatProduct } from '../../util/account/badge';
+import { selectEvent } from '../../util/state/contentSlice';
+import Hero from '../ui/Hero';
+import Tag from '../ui/Tag';
+import Text from '../ui/Text';
+import { SPACING } from '../ui/theme';
+import WrapRow from '../ui/WrapRow';
+import BadgeQrCode from './BadgeQrCode';
+import { useBrightDisplay } from './useBrightDisplay';
+
+export default function ConfirmedBadge({ badge }) {
+  const eventName = useSelector(selectEvent)?.name;
+  useBrightDisplay();
+
+  return (
+    <>
+      <Hero watermarkWidth={150} style={styles.card}>
+        <Text variant="captionStrong" color="heroAccent" isCentered maxFontSizeMultiplier={1.4}>
+          {eventName ?? 'Congress badge'}
+        </Text>
+        <BadgeQrCode badgeCode={badge.badgeCode} />
+        <View style={styles.holder}>
+          <Text role="heading" variant="display" color="onHero" isCentered>
+            {badge.fullName}
+          </Text>
+          <Text color="onHero" isCentered selectable>
+            {badge.category} · {badge.registrationId}
+          </Text>
+        </View>
+      </Hero>
+      <WrapRow>
+        <Tag icon={CircleCheck} tone="success" label="Confirmed" />
+        {badge.products.map((kind) => (
+          <Tag key={kind} label={formatProduct(kind)} />
+        ))}
+      </WrapRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACING.gap, padding: SPACING.screen },
+  holder: { alignSelf: 'stretch', gap: 4 },
+});

@@ -1,0 +1,40 @@
+import { string } from 'yup';
+
+export const CODE_LENGTH = 6;
+
+const MAX_EMAIL_LENGTH = 254;
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+/** Text copied from a right-to-left message carries invisible direction marks. */
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const COMPLETE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
+
+const emailSchema = string()
+  .required()
+  .max(MAX_EMAIL_LENGTH)
+  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/);
+
+export function normalizeEmail(text) {
+  return text.replace(DIRECTION_MARKS, '').trim().toLowerCase();
+}
+
+/** Catches typing slips only. The server decides which addresses it accepts. */
+export function isPlausibleEmail(email) {
+  return emailSchema.isValidSync(email);
+}
+
+function extractDigits(text) {
+  // Both Arabic-Indic blocks have their zero at a multiple of 16.
+  const asciiText = text.replace(ARABIC_INDIC_DIGITS, (digit) => digit.charCodeAt(0) % 16);
+  return asciiText.match(COMPLETE_CODE)?.[0] ?? asciiText.replace(/\D/g, '');
+}
+
+/**
+ * Returns the ASCII digits of the code field after its value changed from `previousCode` to `text`.
+ * A complete code that is pasted after typed digits replaces them.
+ */
+export function parseCodeInput(text, previousCode) {
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const appendedDigits = extractDigits(appendedText);
+  if (appendedDigits.length === CODE_LENGTH) return appendedDigits;
+  return extractDigits(text).slice(0, CODE_LENGTH);
+}
