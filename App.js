@@ -18,7 +18,7 @@ import { createAppStore } from './util/state/store';
 
 /** @param {{ services: import('./context/ServicesContext').Services }} props */
 export default function App({ services }) {
-  const [{ store, persistor }] = useState(() => createAppStore(services));
+  const [{ store, persistor, saveState }] = useState(() => createAppStore(services));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   if (!areFontsLoaded && !fontError) return null;
@@ -32,7 +32,7 @@ export default function App({ services }) {
               <NowProvider>
                 <ToastProvider>
                   <ThemeProvider>
-                    <BackgroundTasks persistor={persistor} />
+                    <BackgroundTasks saveState={saveState} />
                     <ErrorBoundary>
                       <Navigation />
                     </ErrorBoundary>

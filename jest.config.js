@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
   'react-redux',
   'standard-navigation',
+  'yaml',
 ];
 
 function createProject(platform) {

@@ -43,6 +43,13 @@ export async function press(role, name) {
   await flushPendingWork();
 }
 
+/** Types `query` into the screen's search field and waits for the debounce. */
+export async function searchFor(query) {
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  await advanceTime(200);
+  await flushPendingWork();
+}
+
 /**
  * Renders the whole app on fake timers, opened at the deep link `path`.
  *

@@ -1,4 +1,5 @@
 import StarOff from 'lucide-react-native/icons/star-off';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,6 +13,7 @@ const ACTION_WIDTH = 96;
 /** A swipe to the left collapses the row and then calls `onRemove`. */
 export default function SwipeToRemove({ onRemove, children }) {
   const { colors } = useTheme();
+  const [isSwiping, setIsSwiping] = useState(false);
   const rowHeight = useSharedValue(0);
   const collapseProgress = useSharedValue(0);
   const collapseStyle = useAnimatedStyle(() => ({
@@ -40,10 +42,13 @@ export default function SwipeToRemove({ onRemove, children }) {
       <ReanimatedSwipeable
         rightThreshold={ACTION_WIDTH * 0.8}
         renderRightActions={renderAction}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={collapseRow}
         containerStyle={[styles.container, { backgroundColor: colors.errorContainer }]}
       >
-        {children}
+        {/* The release of a swipe must not count as a press. */}
+        <View style={isSwiping && styles.inert}>{children}</View>
       </ReanimatedSwipeable>
     </Animated.View>
   );
@@ -52,5 +57,6 @@ export default function SwipeToRemove({ onRemove, children }) {
 const styles = StyleSheet.create({
   // One point rounder than the card, so that no red edge shows at its corners.
   container: { borderRadius: RADIUS.card + 1, overflow: 'visible' },
+  inert: { pointerEvents: 'none' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 4 },
 });

@@ -9,14 +9,14 @@ import { useDeviceStatus } from './useDeviceStatus';
 import { useStorageWarnings } from './useStorageWarnings';
 
 /** Runs the work that belongs to no screen. Mount it once, after stored state has loaded. */
-export default function BackgroundTasks({ persistor }) {
+export default function BackgroundTasks({ saveState }) {
   const { splashScreen } = useServices();
 
   useEffect(() => {
     splashScreen.hide();
   }, [splashScreen]);
 
-  useDeviceStatus(persistor);
+  useDeviceStatus(saveState);
   useStorageWarnings();
   useAutomaticSync();
   useLiveUpdates();

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { setIsInForeground, setIsOnline } from '../../util/state/deviceSlice';
 
 /** Mirrors the connection and the app state into the store, and saves before the app is left. */
-export function useDeviceStatus(persistor) {
+export function useDeviceStatus(saveState) {
   const { network } = useServices();
   const dispatch = useDispatch();
 
@@ -17,9 +17,9 @@ export function useDeviceStatus(persistor) {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') persistor.flush();
+      if (appState !== 'active') saveState();
       dispatch(setIsInForeground(appState !== 'background'));
     });
     return () => subscription.remove();
-  }, [dispatch, persistor]);
+  }, [dispatch, saveState]);
 }

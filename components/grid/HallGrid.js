@@ -1,7 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useNow } from '../../context/NowContext';
 import { createGridLayout, isInArea } from '../../util/grid/gridLayout';
@@ -16,6 +17,7 @@ const RENDER_MARGIN = 150;
 const SPACE_ABOVE_NOW = 160;
 
 function roundOffset(offset) {
+  'worklet';
   return Math.round(offset / RENDER_MARGIN) * RENDER_MARGIN;
 }
 
@@ -45,8 +47,11 @@ export default function HallGrid({ halls, sessions }) {
 
   const verticalRef = useRef(null);
   const hasScrolledRef = useRef(false);
-  const horizontalRef = useAnimatedRef();
-  const horizontalOffset = useScrollOffset(horizontalRef);
+  const horizontalOffset = useSharedValue(0);
+  const handleHorizontalScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    horizontalOffset.set(contentOffset.x);
+    scheduleOnRN(setLeft, roundOffset(contentOffset.x));
+  });
 
   function scrollToInitialTop() {
     if (hasScrolledRef.current) return;
@@ -68,10 +73,9 @@ export default function HallGrid({ halls, sessions }) {
         <View style={{ height: scale.height }}>
           <HourLines scale={scale} />
           <Animated.ScrollView
-            ref={horizontalRef}
             horizontal
             showsHorizontalScrollIndicator={false}
-            onScroll={({ nativeEvent }) => setLeft(roundOffset(nativeEvent.contentOffset.x))}
+            onScroll={handleHorizontalScroll}
             scrollEventThrottle={16}
             style={styles.columns}
           >

@@ -8,6 +8,6 @@ export function findOverlaps(session, sessions) {
 
 /** Returns "Overlaps with A" or "Overlaps with A and 2 more". */
 export function describeOverlaps([first, ...others]) {
-  const suffix = others.length > 0 ? ` and ${others.length} more` : '';
+  const suffix = others.length > 0 ? ` and\u00A0${others.length}\u00A0more` : '';
   return `Overlaps with ${first.title}${suffix}`;
 }

@@ -21,7 +21,7 @@ export function createCalendarEvent(session, { event, venue }) {
     startDate: new Date(session.startMs),
     endDate: new Date(session.endMs),
     timeZone: event.timeZone,
-    location: joinPresent([session.hall.name, session.room, venue?.name], ', '),
+    location: joinPresent([session.hall.name, session.room, venue.name], ', '),
     notes: joinPresent(
       [formatSpeakerNames(session), session.description, createSessionLink(session.id)],
       '\n\n',

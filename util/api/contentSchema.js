@@ -86,7 +86,12 @@ export const contentOutlineSchema = object({
     timeZone: requiredText.test('zone', '${path} is not a known zone: ${value}', isKnownTimeZone),
     contentVersion,
   }).required(),
-  venue: object({ name: requiredText, description: text, ...coordinates, mapsQuery: text }),
+  venue: object({
+    name: requiredText,
+    description: text,
+    ...coordinates,
+    mapsQuery: text,
+  }).required(),
   ...Object.fromEntries(Object.keys(ITEM_SCHEMAS).map((name) => [name, array().required()])),
 })
   .required()

@@ -4,6 +4,10 @@ import { contentOutlineSchema } from '../api/contentSchema';
 import { recordStorageWriteFailure, selectUnreadableStorageKeys } from './deviceSlice';
 import { createSliceStorage } from './sliceStorage';
 
+function hasTexts(record, ...fieldNames) {
+  return fieldNames.every((fieldName) => typeof record[fieldName] === 'string');
+}
+
 /**
  * Each slice has its own storage key. To change a stored format, raise its `version`, add the
  * migration under that number, and keep `isValid` true for every earlier version.
@@ -19,17 +23,20 @@ const STORED_SLICES = {
     version: 1,
     migrations: {},
     isCache: false,
-    isValid: ({ stars, notes }) => Array.isArray(stars) && Array.isArray(notes),
+    isValid: ({ stars, notes }) =>
+      stars.every(
+        (star) => hasTexts(star, 'sessionId') && hasTexts(star.seenSchedule, 'startsAt', 'endsAt'),
+      ) && notes.every((note) => hasTexts(note, 'sessionId', 'text', 'startsAt')),
   },
   settings: {
     version: 1,
     migrations: {},
     isCache: false,
-    isValid: ({ theme }) => typeof theme === 'string',
+    isValid: (settings) => hasTexts(settings, 'theme'),
   },
 };
 
-/** Wraps `reducer` so that its state is stored under `key`. */
+/** Returns a `reducer` whose state is stored under `key`, and its storage's `retryWrite`. */
 export function persistSlice(key, reducer, { storage, getStore }) {
   const { version, migrations, isCache, isValid } = STORED_SLICES[key];
 
@@ -38,18 +45,23 @@ export function persistSlice(key, reducer, { storage, getStore }) {
   const isWritable = () =>
     isCache || !selectUnreadableStorageKeys(getStore().getState()).includes(key);
 
-  return persistReducer(
-    {
-      key,
-      version,
-      migrate: async (state) => createMigrate(migrations)(state, version),
-      storage: createSliceStorage({ storage, isValid, keepsDamagedCopy: !isCache, isWritable }),
-      serialize: false,
-      deserialize: false,
-      // The default timeout would replace slowly read state with defaults.
-      timeout: 0,
-      writeFailHandler: () => getStore().dispatch(recordStorageWriteFailure()),
-    },
-    reducer,
-  );
+  const sliceStorage = createSliceStorage({
+    storage,
+    isValid,
+    keepsDamagedCopy: !isCache,
+    isWritable,
+  });
+  const config = {
+    key,
+    version,
+    migrate: async (state) => createMigrate(migrations)(state, version),
+    storage: sliceStorage,
+    serialize: false,
+    deserialize: false,
+    // The default timeout would replace slowly read state with defaults.
+    timeout: 0,
+    writeFailHandler: () => getStore().dispatch(recordStorageWriteFailure()),
+  };
+
+  return { reducer: persistReducer(config, reducer), retryWrite: sliceStorage.retryWrite };
 }

@@ -8,7 +8,7 @@ import { retryStorageOperation } from './retry';
  *
  * @param {object} options
  * @param {import('../../context/ServicesContext').KeyValueStorage} options.storage
- * @param {(state: object) => boolean} options.isValid Detects a damaged value.
+ * @param {(state: object) => boolean} options.isValid Returns false, or throws, for a damaged value.
  * @param {boolean} options.keepsDamagedCopy Copies a damaged value to `<key>:damaged` before the
  *   slice starts again from its defaults.
  * @param {() => boolean} options.isWritable
@@ -16,6 +16,7 @@ import { retryStorageOperation } from './retry';
 export function createSliceStorage({ storage, isValid, keepsDamagedCopy, isWritable }) {
   let storedFields = null;
   let lastWrite = Promise.resolve();
+  let runLastWrite = null;
 
   function parseState(text) {
     try {
@@ -53,10 +54,16 @@ export function createSliceStorage({ storage, isValid, keepsDamagedCopy, isWrita
     // redux-persist mutates `state` later. Writes are queued so that a retry cannot overwrite a
     // newer value.
     const snapshot = { ...state };
-    const write = () => writeState(key, snapshot);
-    lastWrite = lastWrite.then(write, write);
+    runLastWrite = () => writeState(key, snapshot);
+    lastWrite = lastWrite.then(runLastWrite, runLastWrite);
     return lastWrite;
   }
 
-  return { getItem, setItem };
+  /** Repeats the last write if it failed. That failure was reported, so another one is not. */
+  function retryWrite() {
+    lastWrite = lastWrite.catch(runLastWrite);
+    return lastWrite.catch(() => {});
+  }
+
+  return { getItem, setItem, retryWrite };
 }

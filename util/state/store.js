@@ -13,14 +13,17 @@ import syncReducer from './syncSlice';
 /** Thunks receive `{ services, api }` as their extra argument. */
 export function createAppStore(services) {
   const persistence = { storage: services.storage, getStore: () => store };
+  const content = persistSlice('content', contentReducer, persistence);
+  const personal = persistSlice('personal', personalReducer, persistence);
+  const settings = persistSlice('settings', settingsReducer, persistence);
 
   const store = configureStore({
     reducer: {
       account: accountReducer,
-      content: persistSlice('content', contentReducer, persistence),
+      content: content.reducer,
       device: deviceReducer,
-      personal: persistSlice('personal', personalReducer, persistence),
-      settings: persistSlice('settings', settingsReducer, persistence),
+      personal: personal.reducer,
+      settings: settings.reducer,
       sync: syncReducer,
     },
     middleware: (getDefaultMiddleware) =>
@@ -32,5 +35,13 @@ export function createAppStore(services) {
       }),
   });
 
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+
+  /** Writes pending changes now, and repeats any write that failed. */
+  function saveState() {
+    persistor.flush();
+    for (const slice of [content, personal, settings]) slice.retryWrite();
+  }
+
+  return { store, persistor, saveState };
 }

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+
+import storedState from '../../test/fixtures/storedStateV1.json';
+import { advanceTime, flushPendingWork, launchApp, press } from '../../test/launchApp';
+import { createMemoryStorage } from '../../test/testServices';
+import { sleep } from '../time/durations';
+
+const path = 'agenda';
+const STARS_KEY = 'persist:personal';
+const RETRY_DURATION_MS = 500;
+
+/** Returns a storage that holds what release 1.0 writes, with "Midface anatomy" starred. */
+function createFilledStorage() {
+  const storage = createMemoryStorage();
+  for (const [key, value] of Object.entries(storedState)) {
+    storage.values.set(key, JSON.stringify(value));
+  }
+  return storage;
+}
+
+/** Makes the next `failureCount` reads of `failingKey` reject. */
+function failReads(storage, failingKey, failureCount = Infinity) {
+  let remainingCount = failureCount;
+  storage.getItem.mockImplementation(async (key) => {
+    if (key === failingKey && remainingCount-- > 0) throw new Error(`cannot read ${key}`);
+    return storage.values.get(key) ?? null;
+  });
+}
+
+async function launchAndWait(options, durationMs = RETRY_DURATION_MS) {
+  const app = await launchApp({ path, ...options });
+  await advanceTime(durationMs);
+  await flushPendingWork();
+  return app;
+}
+
+const getStar = (title) => screen.getByRole('checkbox', { name: `Star ${title}` });
+
+describe('format version 1', () => {
+  test('opens its content and stars', async () => {
+    await launchApp({ path, storage: createFilledStorage(), isOnline: false });
+
+    expect(getStar('Midface anatomy')).toBeChecked();
+  });
+
+  test('opens its notes', async () => {
+    await launchApp({ path: 'notes', storage: createFilledStorage(), isOnline: false });
+
+    expect(screen.getByText('Ask about cannula size')).toBeOnTheScreen();
+  });
+
+  test('opens its settings', async () => {
+    await launchApp({ path: 'settings', storage: createFilledStorage(), isOnline: false });
+
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+});
+
+test('a launch does not rewrite unchanged content', async () => {
+  const storage = createFilledStorage();
+
+  await launchApp({ path, storage });
+
+  expect(storage.setItem).not.toHaveBeenCalledWith('persist:content', expect.anything());
+});
+
+test('a read that takes a minute keeps the stars', async () => {
+  const storage = createFilledStorage();
+  storage.getItem.mockImplementation(async (key) => {
+    if (key === STARS_KEY) await sleep(60_000);
+    return storage.values.get(key) ?? null;
+  });
+
+  await launchAndWait({ storage }, 60_000);
+
+  expect(getStar('Midface anatomy')).toBeChecked();
+});
+
+test('a read that throws once keeps the stars', async () => {
+  const storage = createFilledStorage();
+  failReads(storage, STARS_KEY, 1);
+
+  await launchAndWait({ storage });
+
+  expect(getStar('Midface anatomy')).toBeChecked();
+});
+
+test('unreadable stars are reported and never overwritten', async () => {
+  const storage = createFilledStorage();
+  failReads(storage, STARS_KEY);
+  await launchAndWait({ storage });
+
+  await press('checkbox', 'Star Lip rejuvenation');
+
+  expect(screen.getByText(/^Couldn't open your stars and notes/)).toBeOnTheScreen();
+  expect(JSON.parse(storage.values.get(STARS_KEY))).toEqual(storedState[STARS_KEY]);
+});
+
+test('unreadable content is downloaded and stored again', async () => {
+  const storage = createFilledStorage();
+  failReads(storage, 'persist:content');
+
+  await launchAndWait({ storage });
+
+  expect(storage.setItem).toHaveBeenCalledWith(
+    'persist:content',
+    expect.stringContaining('Midface anatomy'),
+  );
+});
+
+test.each(['{"document":{"eve', '{"document":{"sessions":7}}', 'null'])(
+  'corrupt content %s is replaced, with the stars kept',
+  async (corruptText) => {
+    const storage = createFilledStorage();
+    storage.values.set('persist:content', corruptText);
+
+    await launchApp({ path, storage });
+
+    expect(getStar('Midface anatomy')).toBeChecked();
+  },
+);
+
+test.each(['{"stars":[{"sess', '{"stars":[null],"notes":[]}'])(
+  'corrupt stars %s are copied aside, and new stars are kept',
+  async (corruptText) => {
+    const storage = createFilledStorage();
+    storage.values.set(STARS_KEY, corruptText);
+    const { restart } = await launchApp({ path, storage });
+
+    await press('checkbox', 'Star Lip rejuvenation');
+    await restart();
+
+    expect(storage.values.get(`${STARS_KEY}:damaged`)).toBe(corruptText);
+    expect(getStar('Lip rejuvenation')).toBeChecked();
+  },
+);
+
+test('a write that throws once is repeated', async () => {
+  const { services, restart } = await launchApp({ path });
+  services.storage.setItem.mockRejectedValueOnce(new Error('database is locked'));
+
+  await press('checkbox', 'Star Lip rejuvenation');
+  await advanceTime(RETRY_DURATION_MS);
+  await restart();
+
+  expect(getStar('Lip rejuvenation')).toBeChecked();
+});
+
+describe('with full storage', () => {
+  async function starWithFullStorage() {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {}); // redux-persist logs the failure.
+    const app = await launchApp({ path, storage: createFilledStorage() });
+    const { setItem } = app.services.storage;
+    const writeValue = setItem.getMockImplementation();
+    setItem.mockRejectedValue(new Error('disk is full'));
+    await press('checkbox', 'Star Lip rejuvenation');
+    await advanceTime(RETRY_DURATION_MS);
+    return { ...app, freeStorage: () => setItem.mockImplementation(writeValue) };
+  }
+
+  test('the failed save is reported', async () => {
+    await starWithFullStorage();
+
+    expect(screen.getByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
+  });
+
+  test('the star is saved when the app is next left with space available', async () => {
+    const { freeStorage, restart } = await starWithFullStorage();
+
+    freeStorage();
+    await restart();
+
+    expect(getStar('Lip rejuvenation')).toBeChecked();
+  });
+});
