@@ -8,7 +8,7 @@ import (
 	"congressagenda/internal/normalize"
 )
 
-// Kind is the storage type of a cell. Every cell of a CSV file is Text.
+// Kind is the storage type of a cell. A CSV file has no numbers.
 type Kind uint8
 
 // The storage types. A workbook stores dates and times as numbers, counted from the epoch of 1900 or of 1904.

@@ -10,7 +10,11 @@ import (
 // maxExactNumber is the first integer with more than the 15 digits that Excel keeps.
 const maxExactNumber = 1e15
 
-var scientificNotationPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+var (
+	scientificNotationPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+	// zeroFractionPattern captures the integer of "1001.0", which is how some exporters write a numeric ID.
+	zeroFractionPattern = regexp.MustCompile(`^(\d+)\.0$`)
+)
 
 // ParseIdentifier returns an ID or a code as text. It refuses one whose digits Excel has rounded.
 func ParseIdentifier(value Value) (string, error) {
@@ -25,5 +29,5 @@ func ParseIdentifier(value Value) (string, error) {
 		return "", fmt.Errorf("Excel turned this long number into %s and lost its last digits. "+
 			"Format the column as Text, enter the numbers again and save the file as .xlsx", Quote(value.Text))
 	}
-	return value.Text, nil
+	return zeroFractionPattern.ReplaceAllString(value.Text, "$1"), nil
 }

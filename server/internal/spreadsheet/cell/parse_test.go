@@ -121,6 +121,11 @@ func TestParseIdentifierKeepsExactValues(t *testing.T) {
 	assertParses(t, cell.ParseIdentifier, "120000000000", newNumber("1.2E+11"), newNumber("120000000000.0"))
 }
 
+func TestParseIdentifierDropsAZeroFraction(t *testing.T) {
+	assertParses(t, cell.ParseIdentifier, "1001", newText("1001.0"))
+	assertParses(t, cell.ParseIdentifier, "1001.10", newText("1001.10"))
+}
+
 func TestParseIdentifierRejectsRoundedNumbers(t *testing.T) {
 	assertRejects(t, cell.ParseIdentifier, newText("1.2E+15"), newText("1,23457E+11"), newNumber("1234567890123450"))
 }

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -16,6 +17,9 @@ import (
 )
 
 var separatorLinePattern = regexp.MustCompile(`^(?i)"?sep=([,;\t|])"?[,;\t]*\n`)
+
+// formulaErrorTexts are what Excel writes to a CSV file for a formula that failed.
+var formulaErrorTexts = []string{"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
 
 // readCSV reads data with the separator that its sep= line declares, or the one under which it has the best header.
 func readCSV(data []byte, schema *Schema) (*rawSheet, error) {
@@ -74,7 +78,7 @@ func parseCSV(text string, separator rune, sheetName string, maxCount int) ([]ra
 		for _, field := range record {
 			continuationLineCount += strings.Count(field, "\n")
 		}
-		if row, hasValues := newRawRow(rowNumber, record, nil); hasValues {
+		if row, hasValues := newRawRow(rowNumber, record, classifyFields(record)); hasValues {
 			if err := budget.consume(record); err != nil {
 				return rows, err
 			}
@@ -82,4 +86,14 @@ func parseCSV(text string, separator rune, sheetName string, maxCount int) ([]ra
 		}
 	}
 	return rows, nil
+}
+
+func classifyFields(record []string) []cell.Kind {
+	kinds := make([]cell.Kind, len(record))
+	for index, field := range record {
+		if slices.Contains(formulaErrorTexts, field) {
+			kinds[index] = cell.FormulaError
+		}
+	}
+	return kinds
 }

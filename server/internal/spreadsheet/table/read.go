@@ -115,10 +115,14 @@ func matchSheetNames(sheetNames []string, schema *Schema) []string {
 // findListSheet returns the sheet with the fewest missing columns. A tie goes to a sheet with the name of schema,
 // then to a visible sheet, then to the first. Other sheets with a complete header get a warning.
 func (book *workbook) findListSheet(schema *Schema, report *Report) (string, error) {
+	names := book.listSheetNames()
+	if len(names) == 1 {
+		return names[0], nil
+	}
 	var bestName string
 	var bestPenalty int
 	var completeNames []string
-	for _, name := range book.listSheetNames() {
+	for _, name := range names {
 		rows, err := book.readRows(name, sheetLayout{lastRowNumber: excelize.TotalRows}, headerSearchRowCount)
 		if err != nil {
 			return "", err

@@ -144,11 +144,15 @@ func TestFormulaIsReadAsItsSavedValue(t *testing.T) {
 func TestFormulaErrorIsReportedAtItsCell(t *testing.T) {
 	data := appendSheetXML(t, `<row r="3"><c r="B3" t="e"><f>Z1</f><v>#REF!</v></c></row>`, "")
 	assertErrorLocations(t, data, "Talks:3:Title")
+	assertErrorLocations(t, []byte("Hall,Title\nA,#N/A\n"), "Talks:2:Title")
 }
 
 func TestUnreadableFileNamesTheCause(t *testing.T) {
 	workbook := newTalksWorkbook(t, "Hall|Title", "A|One", "B|Two")
-	truncateXML := func(xml string) string { return xml[:strings.Index(xml, `<row r="3"`)] }
+	truncateXML := func(xml string) string {
+		head, _, _ := strings.Cut(xml, `<row r="3"`)
+		return head
+	}
 	for name, scenario := range map[string]struct {
 		data            []byte
 		expectedMessage string

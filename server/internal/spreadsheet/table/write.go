@@ -19,12 +19,14 @@ const (
 // numberDigitCount is the precision of a number cell. A number with more digits is written as text.
 const numberDigitCount = 15
 
-var numberFormats = map[Format]string{
-	FormatText:     "@",
-	FormatNumber:   "General",
-	FormatDate:     "yyyy-mm-dd",
-	FormatTime:     "hh:mm",
-	FormatDateTime: "yyyy-mm-dd hh:mm",
+const builtInTextFormatID = 49
+
+var stylesByFormat = map[Format]excelize.Style{
+	FormatText:     {NumFmt: builtInTextFormatID},
+	FormatNumber:   {},
+	FormatDate:     {CustomNumFmt: new("yyyy-mm-dd")},
+	FormatTime:     {CustomNumFmt: new("hh:mm")},
+	FormatDateTime: {CustomNumFmt: new("yyyy-mm-dd hh:mm")},
 }
 
 // Sheet is the content of one exported sheet.
@@ -104,8 +106,8 @@ func writeCell(file *excelize.File, sheetName, reference string, value any) erro
 			value = strconv.FormatFloat(typed, 'f', -1, 64)
 		}
 	case time.Duration:
-		// excelize writes a Duration with float32 precision, which makes 09:20 differ from a typed 09:20.
-		value = typed.Hours() / 24
+		// SetCellValue truncates the fraction, which would store 09:20 as 09:19:59.999.
+		return file.SetCellDefault(sheetName, reference, strconv.FormatFloat(typed.Hours()/24, 'f', -1, 64))
 	}
 	return file.SetCellValue(sheetName, reference, value)
 }
@@ -116,10 +118,9 @@ func writeColumn(file *excelize.File, sheetName string, columnNumber int, column
 	if err != nil {
 		return err
 	}
-	bodyStyle, err := file.NewStyle(&excelize.Style{
-		CustomNumFmt: new(numberFormats[column.Format]),
-		Alignment:    &excelize.Alignment{Horizontal: "left", Vertical: "top", WrapText: true},
-	})
+	style := stylesByFormat[column.Format]
+	style.Alignment = &excelize.Alignment{Horizontal: "left", Vertical: "top", WrapText: true}
+	bodyStyle, err := file.NewStyle(&style)
 	if err != nil {
 		return err
 	}
