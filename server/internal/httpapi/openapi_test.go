@@ -73,6 +73,20 @@ func TestEveryRouteIsDocumented(t *testing.T) {
 	}
 }
 
+func TestEveryDocumentedRouteIsServed(t *testing.T) {
+	// Static serving is middleware, which GetRoutes omits.
+	servedRoutes := []string{"GET /files/{name}"}
+	for _, route := range startServer(t).app.GetRoutes(true) {
+		servedRoutes = append(servedRoutes, route.Method+" "+fiberParameterPattern.ReplaceAllString(route.Path, "{$1}"))
+	}
+
+	for path, pathItem := range loadSpecification(t).Paths.Map() {
+		for method := range pathItem.Operations() {
+			assert.Contains(t, servedRoutes, method+" "+path)
+		}
+	}
+}
+
 func TestEveryAdminRouteRefusesAMissingOrWrongKey(t *testing.T) {
 	server := startServer(t)
 	parameterPattern := regexp.MustCompile(`\{\w+\}`)
