@@ -12,7 +12,7 @@ import StatusView from '../ui/StatusView';
 import Text from '../ui/Text';
 import { useTheme } from '../ui/theme';
 
-/** Renders outside the navigator, so it can use neither Screen nor a navigation hook. */
+/** May render outside the navigator, so it can use neither Screen nor a navigation hook. */
 export default function ErrorFallback({ resetErrorBoundary }) {
   const dispatch = useDispatch();
   const sync = useSync();
@@ -35,7 +35,7 @@ export default function ErrorFallback({ resetErrorBoundary }) {
         icon={TriangleAlert}
         tone="warning"
         title="Something went wrong"
-        message="Your stars, notes and badge are still on this phone."
+        message="Your stars, notes and badge are safe."
       >
         <Button label="Try again" icon={RefreshCw} onPress={() => resetErrorBoundary()} />
         {hasContent && (

@@ -1,8 +1,12 @@
 import { Platform } from 'react-native';
 
+import { convertDigitsToAscii } from '../text/digits';
+
 /** Keeps the digits and "+". The "(0)" of "+20 (0)2 …" is a trunk prefix that is not dialled. */
 function normalizePhoneNumber(text) {
-  return text.replace(/(\+\s*\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  return convertDigitsToAscii(text)
+    .replace(/(\+\s*\d+\s*)\(0\)/, '$1')
+    .replace(/[^\d+]/g, '');
 }
 
 const CONTACT_URL_BUILDERS = {

@@ -1,7 +1,8 @@
 /** @typedef {{ x: number, y: number, width: number, height: number }} Box `x`, `y` is the centre. */
 
+export const EDGE_MARGIN = 6;
+
 const BOX_GAP = 2;
-const EDGE_MARGIN = 6;
 const SEARCH_STEP = 4;
 const SEARCH_ANGLE_COUNT = 24;
 

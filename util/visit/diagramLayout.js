@@ -1,4 +1,4 @@
-import { createBoxAllocator } from './boxes';
+import { createBoxAllocator, EDGE_MARGIN } from './boxes';
 import { formatDistance, measureOffset } from './geography';
 
 export const MIN_DIAGRAM_HEIGHT = 208;
@@ -53,20 +53,20 @@ function layOutRings(allocator, getRadius, pins) {
   });
 }
 
-/** Returns the boxes around `pin` that can hold its name. `side` is where the box lies. */
-function getNameCandidates({ x, y }) {
+/** Returns the boxes around a pin that can hold its name. `side` is where the box lies. */
+function getNameCandidates({ x, y }, diagramWidth) {
   const { width, height, gap } = NAME_LABEL;
   const offsetX = (HOTEL_PIN_SIZE + width) / 2 + gap;
   const offsetY = (HOTEL_PIN_SIZE + height) / 2 + gap;
+  const maxX = (diagramWidth - width) / 2 - EDGE_MARGIN;
+  const clampedX = Math.max(-maxX, Math.min(maxX, x));
+
   const left = { side: 'left', x: x - offsetX, y };
   const right = { side: 'right', x: x + offsetX, y };
-  const [outer, inner] = x < 0 ? [left, right] : [right, left];
-  return [
-    outer,
-    { side: 'below', x, y: y + offsetY },
-    { side: 'above', x, y: y - offsetY },
-    inner,
-  ].map((position) => ({ ...position, width, height }));
+  const above = { side: 'above', x: clampedX, y: y - offsetY };
+  const below = { side: 'below', x: clampedX, y: y + offsetY };
+  const positions = x < 0 ? [left, below, above, right] : [right, below, above, left];
+  return positions.map((position) => ({ ...position, width, height }));
 }
 
 /**
@@ -97,7 +97,7 @@ export function layOutDiagram({ venue, hotels, width, height = MIN_DIAGRAM_HEIGH
     hotel: hotels[index],
     number: index + 1,
     pin,
-    nameLabel: allocator.allocateFirst(getNameCandidates(pin)),
+    nameLabel: allocator.allocateFirst(getNameCandidates(pin, width)),
   }));
   return { height, venuePin, venueLabel, rings, hotelMarkers };
 }
