@@ -1,3 +1,4 @@
+import ErrorBoundary from '../components/app/ErrorBoundary';
 import ContentGate from '../components/content/ContentGate';
 import ScreenHeader from '../components/ui/ScreenHeader';
 
@@ -5,12 +6,19 @@ export function renderHeader(props) {
   return <ScreenHeader {...props} />;
 }
 
-/** A screen `layout` that mounts the screen only once there is content. */
-export function requireContent({ children }) {
-  return <ContentGate>{children}</ContentGate>;
+/**
+ * Returns a screen `layout` that mounts the screen only once there is content. Content that
+ * crashes the screen leaves the tab bar, and so the badge, reachable.
+ */
+function createContentLayout(skeletonShape) {
+  return function ContentLayout({ children }) {
+    return (
+      <ErrorBoundary>
+        <ContentGate skeletonShape={skeletonShape}>{children}</ContentGate>
+      </ErrorBoundary>
+    );
+  };
 }
 
-/** Like `requireContent`, with a skeleton in the shape of a list of people. */
-export function requireFaculty({ children }) {
-  return <ContentGate skeletonShape="people">{children}</ContentGate>;
-}
+export const requireContent = createContentLayout('cards');
+export const requireFaculty = createContentLayout('people');
