@@ -16,6 +16,8 @@ import (
 	"congressagenda/internal/broadcast"
 	"congressagenda/internal/checkin"
 	"congressagenda/internal/config"
+	"congressagenda/internal/console"
+	"congressagenda/internal/consolestore"
 	"congressagenda/internal/content"
 	"congressagenda/internal/database"
 	"congressagenda/internal/files"
@@ -58,6 +60,9 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, l
 	}
 	defer dependencies.Updates.Close()
 
+	app := httpapi.New(dependencies)
+	console.RegisterRoutes(app, dependencies, consolestore.New(db, time.Now), time.Now)
+
 	group, groupContext := errgroup.WithContext(ctx)
 	group.Go(func() error {
 		dependencies.Content.Poll(groupContext, logger)
@@ -67,7 +72,7 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, l
 		dependencies.Auth.RunCleanup(groupContext, logger)
 		return nil
 	})
-	group.Go(func() error { return serveHTTP(groupContext, httpapi.New(dependencies), listener, logger) })
+	group.Go(func() error { return serveHTTP(groupContext, app, listener, logger) })
 	return group.Wait()
 }
 

@@ -14,7 +14,7 @@ func (a *api) importContent(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	_, upload, err := readUpload(c)
+	_, upload, err := ReadUpload(c)
 	if err != nil {
 		return err
 	}
@@ -31,7 +31,7 @@ func (a *api) exportContent(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return sendWorkbook(c, "programme.xlsx", workbook)
+	return SendWorkbook(c, "programme.xlsx", workbook)
 }
 
 func (a *api) importRegistrations(c *fiber.Ctx) error {
@@ -43,7 +43,7 @@ func (a *api) importRegistrations(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	_, upload, err := readUpload(c)
+	_, upload, err := ReadUpload(c)
 	if err != nil {
 		return err
 	}
@@ -64,10 +64,11 @@ func (a *api) exportRegistrations(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return sendWorkbook(c, "registrations.xlsx", workbook)
+	return SendWorkbook(c, "registrations.xlsx", workbook)
 }
 
-func sendWorkbook(c *fiber.Ctx, fileName string, workbook []byte) error {
+// SendWorkbook sends workbook as a download named fileName.
+func SendWorkbook(c *fiber.Ctx, fileName string, workbook []byte) error {
 	c.Attachment(fileName)
 	c.Set(fiber.HeaderContentType, spreadsheet.ContentType)
 	return c.Send(workbook)

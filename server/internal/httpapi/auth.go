@@ -24,7 +24,7 @@ type verifyRequest struct {
 }
 
 func (a *api) requestCode(c *fiber.Ctx) error {
-	body, err := decodeJSONBody[emailRequest](c)
+	body, err := DecodeJSONBody[emailRequest](c)
 	if err != nil {
 		return err
 	}
@@ -36,7 +36,7 @@ func (a *api) requestCode(c *fiber.Ctx) error {
 }
 
 func (a *api) verifyCode(c *fiber.Ctx) error {
-	body, err := decodeJSONBody[verifyRequest](c)
+	body, err := DecodeJSONBody[verifyRequest](c)
 	if err != nil {
 		return err
 	}
@@ -48,7 +48,7 @@ func (a *api) verifyCode(c *fiber.Ctx) error {
 }
 
 func (a *api) resetSignInLimits(c *fiber.Ctx) error {
-	body, err := decodeJSONBody[emailRequest](c)
+	body, err := DecodeJSONBody[emailRequest](c)
 	if err != nil {
 		return err
 	}

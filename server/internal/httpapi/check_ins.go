@@ -14,7 +14,7 @@ type checkInRequest struct {
 }
 
 func (a *api) createCheckIn(c *fiber.Ctx) error {
-	body, err := decodeJSONBody[checkInRequest](c)
+	body, err := DecodeJSONBody[checkInRequest](c)
 	if err != nil {
 		return err
 	}

@@ -68,6 +68,16 @@ func ResolveError(err error) (int, *apperror.Error) {
 	return fiber.StatusInternalServerError, errInternal
 }
 
+type errorRendererKey struct{}
+
+// ErrorRenderer writes the response body for an error. The status is already set.
+type ErrorRenderer func(publicError *apperror.Error) error
+
+// SetErrorRenderer replaces the JSON body of an error that the current request may return.
+func SetErrorRenderer(c *fiber.Ctx, render ErrorRenderer) {
+	c.Locals(errorRendererKey{}, render)
+}
+
 func (a *api) handleError(c *fiber.Ctx, err error) error {
 	status, publicError := ResolveError(err)
 	c.Status(status).Set(fiber.HeaderCacheControl, cacheControlNoStore)
@@ -87,6 +97,9 @@ func (a *api) handleError(c *fiber.Ctx, err error) error {
 		a.logRequest(c, slog.LevelError, slog.String("code", publicError.Code), slog.String("error", err.Error()))
 	} else {
 		a.logRequest(c, slog.LevelInfo, slog.String("code", publicError.Code))
+	}
+	if render, ok := c.Locals(errorRendererKey{}).(ErrorRenderer); ok {
+		return render(publicError)
 	}
 	return c.JSON(errorResponse{
 		Code:    publicError.Code,

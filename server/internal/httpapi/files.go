@@ -17,7 +17,7 @@ var staticFilesConfig = fiber.Static{
 }
 
 func (a *api) uploadFile(c *fiber.Ctx) error {
-	_, upload, err := readUpload(c)
+	_, upload, err := ReadUpload(c)
 	if err != nil {
 		return err
 	}

@@ -13,8 +13,8 @@ import (
 
 var errInvalidBody = apperror.New(apperror.KindInvalid, "invalid_request", "The request has a value of the wrong type.")
 
-// decodeJSONBody decodes a JSON object. Unlike Ctx.BodyParser it accepts no other format and names a mistyped field.
-func decodeJSONBody[T any](c *fiber.Ctx) (T, error) {
+// DecodeJSONBody decodes a JSON object. Unlike Ctx.BodyParser it accepts no other format and names a mistyped field.
+func DecodeJSONBody[T any](c *fiber.Ctx) (T, error) {
 	var value T
 	// json.Unmarshal would silently replace the characters of a name in another encoding.
 	if !utf8.Valid(c.Body()) {

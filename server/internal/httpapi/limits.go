@@ -10,14 +10,15 @@ import (
 
 const (
 	defaultBodyLimit = 4 << 10
-	maxUploadSize    = 10 << 20
-	// uploadBodyLimit allows for the multipart framing around a file of maxUploadSize.
-	uploadBodyLimit   = maxUploadSize + 64<<10
+	// MaxUploadSize is the limit in bytes of one uploaded file.
+	MaxUploadSize = 10 << 20
+	// uploadBodyLimit allows for the multipart framing around a file of MaxUploadSize.
+	uploadBodyLimit   = MaxUploadSize + 64<<10
 	uploadReadTimeout = 2 * time.Minute
 )
 
 // uploadPathPrefixes lists the paths that take uploadBodyLimit and the upload timeouts.
-var uploadPathPrefixes = []string{"/admin/"}
+var uploadPathPrefixes = []string{"/admin/", "/console/programme/", "/console/registrations/"}
 
 func isUploadPath(requestURI []byte) bool {
 	return slices.ContainsFunc(uploadPathPrefixes, func(prefix string) bool {

@@ -46,7 +46,7 @@ func (a *api) putRegistration(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	fields, err := decodeJSONBody[registration.Fields](c)
+	fields, err := DecodeJSONBody[registration.Fields](c)
 	if err != nil {
 		return err
 	}

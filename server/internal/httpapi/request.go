@@ -42,13 +42,13 @@ func parseNonNegativeInteger(name, text string) (int64, error) {
 	return value, nil
 }
 
-// readUpload returns the name and the bytes of the multipart field "file".
-func readUpload(c *fiber.Ctx) (fileName string, data []byte, err error) {
+// ReadUpload returns the name and the bytes of the multipart field "file".
+func ReadUpload(c *fiber.Ctx) (fileName string, data []byte, err error) {
 	header, err := c.FormFile(uploadFieldName)
 	if err != nil {
 		return "", nil, newParameterError(uploadFieldName, "a file field of a multipart/form-data body")
 	}
-	if header.Size > maxUploadSize {
+	if header.Size > MaxUploadSize {
 		return "", nil, fiber.ErrRequestEntityTooLarge
 	}
 	file, err := header.Open()
