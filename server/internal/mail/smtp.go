@@ -2,11 +2,10 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
 	"errors"
 	"fmt"
 	"net"
-	"net/url"
-	"strconv"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -22,53 +21,44 @@ const (
 var errUndeliverable = errors.New("message is undeliverable")
 
 type smtpSender struct {
-	host    string
-	options []gomail.Option
-	from    string
+	endpoint  smtpEndpoint
+	tlsConfig *tls.Config
+	from      string
 }
 
-// newSMTPSender parses smtpURL. smtps:// is implicit TLS; smtp:// requires STARTTLS, except to a loopback host.
 func newSMTPSender(smtpURL, from string) (*smtpSender, error) {
-	parsed, err := url.Parse(smtpURL)
-	if err != nil || parsed.Hostname() == "" || (parsed.Scheme != "smtp" && parsed.Scheme != "smtps") {
-		// The error of url.Parse would include the password.
-		return nil, errors.New("SMTP_URL must have the form smtp[s]://[user:password@]host[:port]")
+	endpoint, err := parseSMTPURL(smtpURL)
+	if err != nil {
+		return nil, err
 	}
 	if err := gomail.NewMsg().From(from); err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
-
-	port, security, authType := gomail.DefaultPortTLS, gomail.WithTLSPolicy(gomail.TLSMandatory), gomail.SMTPAuthAutoDiscover
-	if parsed.Scheme == "smtps" {
-		port, security = gomail.DefaultPortSSL, gomail.WithSSL()
-	} else if isLoopbackHost(parsed.Hostname()) {
-		security, authType = gomail.WithTLSPolicy(gomail.NoTLS), gomail.SMTPAuthPlainNoEnc
-	}
-	if parsed.Port() != "" {
-		if port, err = strconv.Atoi(parsed.Port()); err != nil {
-			return nil, fmt.Errorf("parse the port of SMTP_URL: %w", err)
-		}
-	}
-
-	options := []gomail.Option{security, gomail.WithPort(port), gomail.WithTimeout(smtpTimeout)}
-	if parsed.User != nil {
-		password, _ := parsed.User.Password()
-		options = append(options, gomail.WithSMTPAuth(authType), gomail.WithUsername(parsed.User.Username()),
-			gomail.WithPassword(password))
-	}
-	sender := &smtpSender{host: parsed.Hostname(), options: options, from: from}
-	if _, err := sender.newClient(); err != nil {
+	sender := &smtpSender{endpoint: endpoint, tlsConfig: &tls.Config{ServerName: endpoint.host, MinVersion: tls.VersionTLS12}, from: from}
+	if _, err := sender.newClient(context.Background()); err != nil {
 		return nil, fmt.Errorf("apply SMTP_URL: %w", err)
 	}
 	return sender, nil
 }
 
-func isLoopbackHost(host string) bool {
-	return host == "localhost" || net.ParseIP(host).IsLoopback()
-}
-
-func (s *smtpSender) newClient() (*gomail.Client, error) {
-	return gomail.NewClient(s.host, s.options...)
+// newClient returns a client whose connection is closed when ctx ends. go-mail itself leaves the connection open
+// after a failed STARTTLS, AUTH or QUIT, so retries would use up the SMTP server's connection limit.
+func (s *smtpSender) newClient(ctx context.Context) (*gomail.Client, error) {
+	dial := new(net.Dialer).DialContext
+	if s.endpoint.security == securityImplicitTLS {
+		dial = (&tls.Dialer{Config: s.tlsConfig}).DialContext
+	}
+	return gomail.NewClient(s.endpoint.host, append(s.endpoint.listClientOptions(),
+		gomail.WithTLSConfig(s.tlsConfig),
+		gomail.WithTimeout(smtpTimeout),
+		gomail.WithDialContextFunc(func(dialContext context.Context, network, address string) (net.Conn, error) {
+			connection, err := dial(dialContext, network, address)
+			if err == nil {
+				context.AfterFunc(ctx, func() { _ = connection.Close() })
+			}
+			return connection, err
+		}),
+	)...)
 }
 
 // sendCode delivers message over a new connection. Its error never contains the recipient or the code.
@@ -77,7 +67,9 @@ func (s *smtpSender) sendCode(ctx context.Context, message CodeMessage) error {
 	if err != nil {
 		return fmt.Errorf("%w: it cannot be built for this recipient", errUndeliverable)
 	}
-	client, err := s.newClient()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	client, err := s.newClient(ctx)
 	if err != nil {
 		return err
 	}

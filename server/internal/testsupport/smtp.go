@@ -6,9 +6,9 @@ import (
 	"net"
 	"net/mail"
 	"net/textproto"
+	"net/url"
 	"regexp"
 	"slices"
-	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -18,12 +18,14 @@ import (
 
 var codePattern = regexp.MustCompile(`\b\d{6}\b`)
 
-// SMTPServer is a loopback SMTP server without TLS that keeps the messages that it receives.
+// SMTPServer is a loopback SMTP server that keeps the messages that it receives.
 type SMTPServer struct {
 	// URL is the value for SMTP_URL.
 	URL string
 
 	t                  testing.TB
+	security           SMTPSecurity
+	connectionCount    atomic.Int32
 	isUnavailable      atomic.Bool
 	recipientReplyCode atomic.Int32
 	refusalCount       atomic.Int32
@@ -32,23 +34,30 @@ type SMTPServer struct {
 	messagesByRecipient map[string][][]byte
 }
 
-// StartSMTP starts an SMTPServer on a free port, and stops it when the test ends.
+// StartSMTP starts an SMTPServer without TLS or authentication on a free port, and stops it when the test ends.
 func StartSMTP(t testing.TB) *SMTPServer {
+	t.Helper()
+	return StartSecureSMTP(t, SMTPSecurity{})
+}
+
+// StartSecureSMTP is StartSMTP for a server that requires security.
+func StartSecureSMTP(t testing.TB, security SMTPSecurity) *SMTPServer {
 	t.Helper()
 	listener := ListenOnLoopback(t)
 	t.Cleanup(func() { require.NoError(t, listener.Close()) })
 
-	server := &SMTPServer{URL: "smtp://" + listener.Addr().String(), t: t, messagesByRecipient: map[string][][]byte{}}
-	go func() {
-		for {
-			connection, err := listener.Accept()
-			if err != nil {
-				return
-			}
-			go server.serveConnection(connection)
-		}
-	}()
+	serverURL := url.URL{Scheme: "smtp", Host: listener.Addr().String(), User: security.Credentials}
+	if security.IsImplicitTLS {
+		serverURL.Scheme = "smtps"
+	}
+	server := &SMTPServer{URL: serverURL.String(), t: t, security: security, messagesByRecipient: map[string][][]byte{}}
+	go acceptConnections(listener, server.serveConnection)
 	return server
+}
+
+// GetConnectionCount returns the number of open connections.
+func (s *SMTPServer) GetConnectionCount() int {
+	return int(s.connectionCount.Load())
 }
 
 // SetAvailable ends or starts an outage, during which the server closes each connection before its greeting.
@@ -96,32 +105,15 @@ func (s *SMTPServer) WaitForCode(recipient string) string {
 }
 
 func (s *SMTPServer) serveConnection(connection net.Conn) {
-	session := textproto.NewConn(connection)
-	defer func() { _ = session.Close() }()
+	s.connectionCount.Add(1)
+	defer s.connectionCount.Add(-1)
+	defer func() { _ = connection.Close() }()
 	if s.isUnavailable.Load() {
 		s.refusalCount.Add(1)
 		return
 	}
-
-	var recipient string
-	for reply := "220 localhost"; session.PrintfLine("%s", reply) == nil; {
-		line, err := session.ReadLine()
-		if err != nil {
-			return
-		}
-		command, argument, _ := strings.Cut(line, " ")
-		switch command {
-		case "RCPT":
-			recipient = strings.Trim(strings.TrimPrefix(argument, "TO:"), "<>")
-			reply = s.answerRecipient(recipient)
-		case "DATA":
-			reply = s.receiveMessage(session, recipient)
-		case "QUIT":
-			reply = "221 Bye"
-		default:
-			reply = "250 OK"
-		}
-	}
+	session := &smtpSession{server: s, connection: connection, text: textproto.NewConn(connection)}
+	session.run()
 }
 
 func (s *SMTPServer) answerRecipient(recipient string) string {
@@ -133,17 +125,8 @@ func (s *SMTPServer) answerRecipient(recipient string) string {
 	return fmt.Sprintf("%d %s is refused", replyCode, recipient)
 }
 
-func (s *SMTPServer) receiveMessage(session *textproto.Conn, recipient string) (reply string) {
-	const failureReply = "451 The message is incomplete"
-	if session.PrintfLine("354 Send the message") != nil {
-		return failureReply
-	}
-	data, err := session.ReadDotBytes()
-	if err != nil {
-		return failureReply
-	}
+func (s *SMTPServer) storeMessage(recipient string, data []byte) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.messagesByRecipient[recipient] = append(s.messagesByRecipient[recipient], data)
-	return "250 OK"
 }
