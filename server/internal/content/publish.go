@@ -57,7 +57,7 @@ func (s *Service) publish(ctx context.Context, request publication) (PublishRepo
 
 	var report PublishReport
 	var stored []byte
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := s.publishLock.RunTransaction(ctx, s.db, func(tx *gorm.DB) (err error) {
 		report, stored, err = s.storeVersion(tx, request)
 		return err
 	})
@@ -75,10 +75,6 @@ func (s *Service) publish(ctx context.Context, request publication) (PublishRepo
 
 // storeVersion returns the report and the encoded document, which is nil if no row was inserted.
 func (s *Service) storeVersion(tx *gorm.DB, request publication) (PublishReport, []byte, error) {
-	// EXCLUSIVE mode serializes publishers across instances and does not block readers.
-	if err := tx.Exec("LOCK TABLE content_versions IN EXCLUSIVE MODE").Error; err != nil {
-		return PublishReport{}, nil, fmt.Errorf("lock content_versions: %w", err)
-	}
 	previous, err := loadLatestDocument(tx)
 	if err != nil {
 		return PublishReport{}, nil, err
@@ -89,8 +85,8 @@ func (s *Service) storeVersion(tx *gorm.DB, request publication) (PublishReport,
 	}
 
 	// Phones download only a greater version, so the clock keeps it rising after a database restore.
-	now := s.now()
-	version := max(previousVersion+1, s.highestVersion.Load()+1, now.Unix())
+	now, highestVersion := s.now(), s.highestVersion.Load()
+	version := max(previousVersion+1, highestVersion+1, now.Unix())
 	deriveFields(&request.document, previous, version, now)
 	encoded, err := encodeDocument(request.document)
 	if err != nil {
@@ -98,7 +94,9 @@ func (s *Service) storeVersion(tx *gorm.DB, request publication) (PublishReport,
 	}
 
 	changes := Diff(previous, request.document)
-	if request.DryRun || (len(changes) == 0 && !request.storesUnchanged) {
+	// Phones that have a version which the database lost need a new one, even for the content that it kept.
+	needsVersion := len(changes) > 0 || request.storesUnchanged || highestVersion > previousVersion
+	if request.DryRun || !needsVersion {
 		return PublishReport{ContentVersion: previousVersion, Changes: changes}, nil, nil
 	}
 	row := contentVersion{Version: version, Document: string(encoded), PublishedAt: now, PublishedBy: request.PublishedBy}

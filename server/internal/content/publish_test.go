@@ -132,6 +132,16 @@ func TestVersionRisesAfterADatabaseRestore(t *testing.T) {
 	assert.Greater(t, f.mustPublish(newRetitledDocument("After the restore")), lostVersion)
 }
 
+func TestContentStaysReadableWhileARestoreHasEmptiedTheTable(t *testing.T) {
+	f := newFixture(t)
+	expected := f.mustPublish(contenttest.NewDocument())
+	require.NoError(t, f.db.Exec("DELETE FROM content_versions").Error)
+
+	require.NoError(t, f.Refresh(t.Context()))
+
+	assert.Equal(t, expected, f.getServedDocument().Event.ContentVersion)
+}
+
 func TestOversizedDocumentIsRefused(t *testing.T) {
 	f := newFixture(t)
 

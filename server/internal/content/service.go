@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+
+	"congressagenda/internal/database"
 )
 
 const (
@@ -18,8 +20,9 @@ const (
 // Service publishes content and keeps the current version in memory, so that reads cost no query and
 // continue during a database outage.
 type Service struct {
-	db  *gorm.DB
-	now func() time.Time
+	db          *gorm.DB
+	now         func() time.Time
+	publishLock *database.Lock
 
 	current atomic.Pointer[Snapshot]
 	// highestVersion is the greatest version that this instance has served. It exceeds the current version
@@ -33,7 +36,7 @@ type Service struct {
 
 // NewService returns a Service with no snapshot. Call Refresh to load the stored content.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
-	return &Service{db: db, now: now}
+	return &Service{db: db, now: now, publishLock: database.NewLock("content_versions")}
 }
 
 // GetSnapshot returns the current version from memory, or ErrNotPublished.
@@ -58,19 +61,16 @@ func (s *Service) AddListener(listener func(version int64)) {
 	s.listeners = append(s.listeners, listener)
 }
 
-// Refresh replaces the snapshot if the database's latest version differs from it.
+// Refresh replaces the snapshot if the database's latest version differs from it. An empty table, as in the middle
+// of a database restore, leaves the snapshot in place.
 func (s *Service) Refresh(ctx context.Context) error {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 
 	db := s.db.WithContext(ctx)
 	version, err := loadLatestVersion(db)
-	if err != nil || version == s.getCurrentVersion() {
+	if err != nil || version == 0 || version == s.getCurrentVersion() {
 		return err
-	}
-	if version == 0 {
-		s.current.Store(nil)
-		return nil
 	}
 	encoded, err := loadEncodedDocument(db, version)
 	if err != nil {

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -15,9 +16,16 @@ import (
 )
 
 const (
-	connectTimeout        = 5 * time.Second
-	maxConnectionIdleTime = 5 * time.Minute
+	connectTimeout = 5 * time.Second
+	// maxConnectionIdleTime is short because a failover can leave idle connections dead without closing them, and each
+	// would fail one request.
+	maxConnectionIdleTime = 10 * time.Second
 )
+
+// sessionSettings make PostgreSQL end the session of an instance that vanished without closing its connection. By
+// default the session would keep its locks for two hours. They are not startup parameters, which poolers refuse.
+const sessionSettings = `SET idle_in_transaction_session_timeout = '30s'; SET tcp_user_timeout = '30s';
+	SET tcp_keepalives_idle = '10s'; SET tcp_keepalives_interval = '10s'`
 
 // Open connects to the PostgreSQL database at url with a pool of at most maxConnectionCount connections.
 func Open(ctx context.Context, url string, maxConnectionCount int) (*gorm.DB, error) {
@@ -28,6 +36,8 @@ func Open(ctx context.Context, url string, maxConnectionCount int) (*gorm.DB, er
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
+
+	connectionConfig.AfterConnect = applySessionSettings
 
 	pool := stdlib.OpenDB(*connectionConfig)
 	pool.SetMaxOpenConns(maxConnectionCount)
@@ -47,6 +57,13 @@ func Open(ctx context.Context, url string, maxConnectionCount int) (*gorm.DB, er
 		return nil, errors.Join(fmt.Errorf("initialize GORM: %w", err), pool.Close())
 	}
 	return db, nil
+}
+
+func applySessionSettings(ctx context.Context, connection *pgconn.PgConn) error {
+	// ctx has no deadline when the pool opens a connection in the background.
+	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	return connection.Exec(ctx, sessionSettings).Close()
 }
 
 // Ping checks that PostgreSQL answers.

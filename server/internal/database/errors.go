@@ -15,12 +15,14 @@ import (
 
 const foreignKeyViolationCode = "23503"
 
-// unavailableClasses are the SQLSTATE classes for connection exception, insufficient resources and
-// operator intervention.
-var unavailableClasses = []string{"08", "53", "57"}
+// unavailableCodePrefixes are the SQLSTATE classes for connection exception, insufficient resources and
+// operator intervention, and the code of idle_in_transaction_session_timeout.
+var unavailableCodePrefixes = []string{"08", "53", "57", "25P03"}
 
 var connectionErrors = []error{
 	context.DeadlineExceeded, driver.ErrBadConn, sql.ErrConnDone, pgconn.ErrConnClosed, io.ErrUnexpectedEOF,
+	// database/sql rolls a transaction back when its deadline passes, and a later commit reports only this.
+	sql.ErrTxDone,
 }
 
 // IsUnavailable reports whether err means that PostgreSQL is unreachable, shutting down or too slow,
@@ -30,8 +32,8 @@ func IsUnavailable(err error) bool {
 		return true
 	}
 	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return slices.ContainsFunc(unavailableClasses, func(class string) bool {
-			return strings.HasPrefix(serverError.Code, class)
+		return slices.ContainsFunc(unavailableCodePrefixes, func(prefix string) bool {
+			return strings.HasPrefix(serverError.Code, prefix)
 		})
 	}
 	if _, ok := errors.AsType[*net.OpError](err); ok {

@@ -43,12 +43,7 @@ func newRow(registrationID string, fields, sourceFields Fields) *row {
 // runWriteTransaction runs write in a transaction that excludes every other registration write on any instance,
 // so that what it has read, such as the holders of a badge code, stays true until it commits. Scans are not blocked.
 func (s *Service) runWriteTransaction(ctx context.Context, write func(tx *gorm.DB) error) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('registrations'))").Error; err != nil {
-			return err
-		}
-		return write(tx)
-	})
+	return s.writeLock.RunTransaction(ctx, s.db, write)
 }
 
 // findRow returns nil if there is no registration with registrationID.

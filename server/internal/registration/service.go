@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"congressagenda/internal/content"
+	"congressagenda/internal/database"
 )
 
 // ContentSource supplies the published content. *content.Service implements it.
@@ -19,11 +20,12 @@ type Service struct {
 	db            *gorm.DB
 	contentSource ContentSource
 	badgeSecret   []byte
+	writeLock     *database.Lock
 }
 
 // NewService returns a Service that takes the event's days from contentSource and derives badge codes with badgeSecret.
 func NewService(db *gorm.DB, contentSource ContentSource, badgeSecret string) *Service {
-	return &Service{db: db, contentSource: contentSource, badgeSecret: []byte(badgeSecret)}
+	return &Service{db: db, contentSource: contentSource, badgeSecret: []byte(badgeSecret), writeLock: database.NewLock("registrations")}
 }
 
 // GetEvent returns the published event and its time zone. Before the first publish, these are the zero Event, which
