@@ -11,12 +11,23 @@ import { expect, test } from './support/fixtures.mjs';
 const LIP_TITLE = 'Lip and perioral rejuvenation';
 const OCCLUSION_TITLE = 'Managing vascular occlusion';
 
+const SWIPE_STEP_COUNT = 10;
+
+test.use({ hasTouch: true });
+
+/** Playwright's touchscreen only taps, so the touch events go through the DevTools protocol. */
 async function swipeLeft(page, locator) {
   const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width * 0.7, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (let remainingCount = SWIPE_STEP_COUNT; remainingCount >= 0; remainingCount--) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: remainingCount === SWIPE_STEP_COUNT ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + (0.7 * width * remainingCount) / SWIPE_STEP_COUNT, y: y + height / 2 },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('acceptance check 4: sessions at 10:00–11:00 and 10:30–11:30 are both flagged as overlapping', async ({
