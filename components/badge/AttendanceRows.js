@@ -7,21 +7,24 @@ import { EVENT_DAYS } from '../../util/time/eventDays';
 import { formatTime } from '../../util/time/format';
 import DetailRow from '../ui/DetailRow';
 
-/** One row for each event day that has a check-in or on which the badge admits its holder. */
+const NO_CHECK_IN_TEXT = 'Not checked in yet';
+
+/** One row for each event day, or a single row for an unconfirmed badge with no check-in. */
 export default function AttendanceRows({ badge }) {
   const zoneLabel = useSelector(selectZoneLabel);
-  const isAdmissible = badge.status === 'confirmed' && badge.products.includes('congress');
 
+  if (badge.status !== 'confirmed' && badge.attendance.length === 0) {
+    return <DetailRow icon={LogIn} label="Attendance" value={NO_CHECK_IN_TEXT} isMuted />;
+  }
   return EVENT_DAYS.map((day) => {
     const checkInTime = getCheckInTime(badge, day);
-    if (!checkInTime && !isAdmissible) return null;
     return (
       <DetailRow
         key={day}
         icon={LogIn}
         label={`Day ${day} attendance`}
         value={
-          checkInTime ? `Checked in ${formatTime(checkInTime)} ${zoneLabel}` : 'Not checked in yet'
+          checkInTime ? `Checked in ${formatTime(checkInTime)} ${zoneLabel}` : NO_CHECK_IN_TEXT
         }
         isMuted={!checkInTime}
       />

@@ -12,7 +12,7 @@ const MIN_SIZE = 232;
 const MAX_SIZE = 380;
 const WINDOW_HEIGHT_FRACTION = 0.36;
 /** The padding of the screen, the card and the tile, on both sides. */
-const HORIZONTAL_PADDING = 80;
+const HORIZONTAL_PADDING = 76;
 
 function getQrSize({ width, height }) {
   const preferredSize = Math.max(MIN_SIZE, height * WINDOW_HEIGHT_FRACTION);
@@ -45,5 +45,5 @@ export default function BadgeQrCode({ badgeCode }) {
 
 const styles = StyleSheet.create({
   // The padding keeps the rounded corners outside the quiet zone.
-  tile: { padding: 4, borderRadius: RADIUS.card },
+  tile: { padding: 6, borderRadius: RADIUS.card },
 });

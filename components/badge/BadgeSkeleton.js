@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Screen from '../ui/Screen';
 import ScrollArea from '../ui/ScrollArea';
 import { RADIUS, useTheme } from '../ui/theme';
+import NarrowColumn from './NarrowColumn';
 
 /** Shown until secure storage has been read, while it is unknown whether there is a badge. */
 export default function BadgeSkeleton() {
@@ -10,9 +11,11 @@ export default function BadgeSkeleton() {
   return (
     <Screen>
       <ScrollArea>
-        <View style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
-          <ActivityIndicator aria-label="Opening your badge" color={colors.textMuted} />
-        </View>
+        <NarrowColumn>
+          <View style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
+            <ActivityIndicator aria-label="Opening your badge" color={colors.textMuted} />
+          </View>
+        </NarrowColumn>
       </ScrollArea>
     </Screen>
   );

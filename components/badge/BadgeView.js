@@ -10,6 +10,7 @@ import AttendanceRows from './AttendanceRows';
 import BadgeFooter from './BadgeFooter';
 import ConfirmedBadge from './ConfirmedBadge';
 import MissingRegistrationDialog from './MissingRegistrationDialog';
+import NarrowColumn from './NarrowColumn';
 import RefreshBadgeButton from './RefreshBadgeButton';
 import UnconfirmedBadge from './UnconfirmedBadge';
 import UnsavedBadgeNotice from './UnsavedBadgeNotice';
@@ -28,22 +29,24 @@ export default function BadgeView({ badge, onSignIn }) {
   return (
     <Screen>
       <ScrollArea>
-        <UnsavedBadgeNotice />
-        {needsSignIn && (
-          <Notice
-            icon={KeyRound}
-            tone="warning"
-            message="Your badge is still saved. Sign in again to keep it up to date."
-            onPress={onSignIn}
-          />
-        )}
-        {badge.status === 'confirmed' ? (
-          <ConfirmedBadge badge={badge} />
-        ) : (
-          <UnconfirmedBadge badge={badge} />
-        )}
-        <AttendanceRows badge={badge} />
-        <BadgeFooter syncedAt={badge.syncedAt} />
+        <NarrowColumn>
+          <UnsavedBadgeNotice />
+          {needsSignIn && (
+            <Notice
+              icon={KeyRound}
+              tone="warning"
+              message="Your badge is still saved. Sign in again to keep it up to date."
+              onPress={onSignIn}
+            />
+          )}
+          {badge.status === 'confirmed' ? (
+            <ConfirmedBadge badge={badge} />
+          ) : (
+            <UnconfirmedBadge badge={badge} />
+          )}
+          <AttendanceRows badge={badge} />
+          <BadgeFooter syncedAt={badge.syncedAt} />
+        </NarrowColumn>
       </ScrollArea>
       {isRegistrationMissing && <MissingRegistrationDialog email={badge.email} />}
     </Screen>

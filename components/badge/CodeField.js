@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
@@ -10,6 +11,7 @@ const CELL_INDEXES = [...Array(CODE_LENGTH).keys()];
 /** One input drawn as six cells, so that paste, autofill and screen readers see a single field. */
 export default function CodeField({ code, hasError, onChange }) {
   const { colors } = useTheme();
+  const isScreenFocused = useIsFocused();
   const [isFocused, setIsFocused] = useState(false);
 
   function getBorderColor(index) {
@@ -38,7 +40,7 @@ export default function CodeField({ code, hasError, onChange }) {
         aria-label="Six-digit code"
         value={code}
         selection={{ start: code.length, end: code.length }}
-        autoFocus
+        autoFocus={isScreenFocused}
         caretHidden
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}

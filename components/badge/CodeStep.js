@@ -23,8 +23,8 @@ const MAX_WRONG_ATTEMPT_COUNT = 5;
 
 function getWrongCodeMessage(wrongAttemptCount) {
   return wrongAttemptCount < MAX_WRONG_ATTEMPT_COUNT
-    ? 'That code is wrong or has expired. Check it and try again.'
-    : 'Too many wrong tries for this code. Ask for a new one.';
+    ? 'That code is wrong or has expired.'
+    : 'Too many wrong tries. Ask for a new code.';
 }
 
 export default function CodeStep({ email, initialDelivery, onVerified, onLocked, onChangeEmail }) {

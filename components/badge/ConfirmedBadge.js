@@ -27,9 +27,20 @@ export default function ConfirmedBadge({ badge }) {
           <Text role="heading" variant="display" color="onHero" isCentered>
             {badge.fullName}
           </Text>
-          <Text color="onHero" isCentered selectable>
-            {badge.category} · {badge.registrationId}
-          </Text>
+          <WrapRow style={styles.details}>
+            <Text color="onHero" isCentered style={styles.detail}>
+              {badge.category}
+            </Text>
+            <Text
+              variant="bodyStrong"
+              color="heroAccent"
+              isCentered
+              selectable
+              style={styles.detail}
+            >
+              {badge.registrationId}
+            </Text>
+          </WrapRow>
         </View>
       </Hero>
       <WrapRow>
@@ -45,4 +56,6 @@ export default function ConfirmedBadge({ badge }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.gap, padding: SPACING.screen },
   holder: { alignSelf: 'stretch', gap: 4 },
+  details: { justifyContent: 'center', columnGap: 10, rowGap: 0 },
+  detail: { maxWidth: '100%' },
 });

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
@@ -18,6 +20,9 @@ export default function SignIn({ initialEmail = '', onComplete, onCancel }) {
   const showEmailStep = useCallback(() => setStep({ name: 'email' }), []);
 
   useTabHeader({ title: 'Sign in', onBack: step.name === 'email' ? onCancel : showEmailStep });
+
+  // The tab stays mounted, so its field would keep the keyboard open over the next screen.
+  useFocusEffect(useCallback(() => () => Keyboard.dismiss(), []));
 
   switch (step.name) {
     case 'code':

@@ -8,7 +8,7 @@ import Notice from '../ui/Notice';
 import Screen from '../ui/Screen';
 import ScrollArea from '../ui/ScrollArea';
 import Text from '../ui/Text';
-import { SPACING } from '../ui/theme';
+import NarrowColumn from './NarrowColumn';
 
 /** In a shorter window the icon would push the field under the keyboard. */
 const ICON_MIN_WINDOW_HEIGHT = 740;
@@ -23,7 +23,7 @@ export default function SignInForm({ icon, title, message, hasFailed, children }
   return (
     <Screen>
       <ScrollArea>
-        <View style={styles.column}>
+        <NarrowColumn>
           {(!isOnline || hasFailed) && (
             <Notice icon={WifiOff} tone="warning" message={`${problem} ${DESK_HINT}`} />
           )}
@@ -41,14 +41,13 @@ export default function SignInForm({ icon, title, message, hasFailed, children }
             </Text>
           </View>
           {children}
-        </View>
+        </NarrowColumn>
       </ScrollArea>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', width: '100%', maxWidth: 440, gap: SPACING.gap },
   introduction: { gap: 8, paddingHorizontal: 8, paddingBottom: 8 },
   icon: { alignSelf: 'center', marginTop: 24, marginBottom: 10 },
 });

@@ -29,7 +29,7 @@ export default function UnreadableBadge({ onSignIn }) {
       icon={LockKeyhole}
       tone="warning"
       title="Couldn't open your badge"
-      message="This phone's secure storage didn't respond. At the venue, the desk can also find you by name."
+      message="This phone's secure storage didn't respond. At the venue, the desk can find you by name."
     >
       <Button label="Retry" icon={RefreshCw} isLoading={isRetrying} onPress={retryLoad} />
       <Button label="Sign in again" variant="text" onPress={onSignIn} />

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useToast } from '../../context/ToastContext';
@@ -7,7 +8,7 @@ import { getErrorCode } from '../../util/api/apiClient';
 function getFailureMessage(errorCode) {
   if (errorCode === 'mail_unavailable') return "We can't send codes right now. Try again shortly.";
   if (errorCode) return 'Sign-in is unavailable right now. Try again shortly.';
-  return "Couldn't connect. Check your internet.";
+  return "Couldn't connect";
 }
 
 /**
@@ -42,6 +43,8 @@ export function useSignInRequest(handlers) {
     if (handleErrorCode) {
       handleErrorCode(error);
     } else {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
       const onPress = () => handlersRef.current?.onRetry();
       showToast(getFailureMessage(errorCode), { label: 'Retry', onPress });
     }

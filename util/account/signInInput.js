@@ -1,9 +1,10 @@
 import { string } from 'yup';
 
+import { convertDigitsToAscii } from '../text/digits';
+
 export const CODE_LENGTH = 6;
 
 const MAX_EMAIL_LENGTH = 254;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 /** Text copied from a right-to-left message carries invisible direction marks. */
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const COMPLETE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
@@ -23,8 +24,7 @@ export function isPlausibleEmail(email) {
 }
 
 function extractDigits(text) {
-  // Both Arabic-Indic blocks have their zero at a multiple of 16.
-  const asciiText = text.replace(ARABIC_INDIC_DIGITS, (digit) => digit.charCodeAt(0) % 16);
+  const asciiText = convertDigitsToAscii(text);
   return asciiText.match(COMPLETE_CODE)?.[0] ?? asciiText.replace(/\D/g, '');
 }
 

@@ -27,6 +27,6 @@ export async function fetchRegistration(api, token) {
 
 /** Returns the delay in the Retry-After header of a failed request, or null without one. */
 export function getRetryDelayMs(error) {
-  const delaySeconds = Number(error.response?.headers?.['retry-after']);
+  const delaySeconds = Number(error.response?.headers.get('Retry-After'));
   return delaySeconds > 0 ? delaySeconds * SECOND_MS : null;
 }
