@@ -3,30 +3,32 @@ package faulttest
 import (
 	"bytes"
 	"encoding/json"
-	"fmt"
+	"errors"
 	"io"
+	"mime/multipart"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"congressagenda/internal/content"
-	"congressagenda/internal/content/contenttest"
-	"congressagenda/internal/registration"
-	"congressagenda/internal/registration/registrationtest"
 	"congressagenda/internal/testsupport"
 )
 
 // clientCount is the number of concurrent clients of a test under load.
 const clientCount = 8
 
-var client = &http.Client{Timeout: time.Minute, Transport: &http.Transport{MaxIdleConnsPerHost: clientCount}}
+var client = &http.Client{Timeout: 90 * time.Second, Transport: &http.Transport{MaxIdleConnsPerHost: clientCount}}
 
 type request struct {
 	method, path, bearer string
-	// body is sent as JSON, unless it is nil.
+	// body is nil, an upload, an io.Reader that is sent as it is, or a value that is sent as JSON.
 	body any
 }
+
+// upload is the content of the multipart field "file".
+type upload []byte
 
 type response struct {
 	status int
@@ -35,18 +37,15 @@ type response struct {
 
 // trySend returns the error of a request that got no complete response. It may be called from any goroutine.
 func (s *server) trySend(r request) (response, error) {
-	var encoded []byte
-	if r.body != nil {
-		var err error
-		if encoded, err = json.Marshal(r.body); err != nil {
-			return response{}, err
-		}
-	}
-	httpRequest, err := http.NewRequestWithContext(s.t.Context(), r.method, s.baseURL+r.path, bytes.NewReader(encoded))
+	body, contentType, err := encodeBody(r.body)
 	if err != nil {
 		return response{}, err
 	}
-	httpRequest.Header.Set("Content-Type", "application/json")
+	httpRequest, err := http.NewRequestWithContext(s.t.Context(), r.method, s.baseURL+r.path, body)
+	if err != nil {
+		return response{}, err
+	}
+	httpRequest.Header.Set("Content-Type", contentType)
 	if r.bearer != "" {
 		httpRequest.Header.Set("Authorization", "Bearer "+r.bearer)
 	}
@@ -55,8 +54,51 @@ func (s *server) trySend(r request) (response, error) {
 		return response{}, err
 	}
 	defer func() { _ = httpResponse.Body.Close() }()
-	body, err := io.ReadAll(httpResponse.Body)
-	return response{status: httpResponse.StatusCode, body: string(body)}, err
+	responseBody, err := io.ReadAll(httpResponse.Body)
+	return response{status: httpResponse.StatusCode, body: string(responseBody)}, err
+}
+
+func encodeBody(body any) (reader io.Reader, contentType string, err error) {
+	const jsonType = "application/json"
+	var encoded bytes.Buffer
+	switch value := body.(type) {
+	case nil:
+		return nil, jsonType, nil
+	case io.Reader:
+		return value, jsonType, nil
+	case upload:
+		form := multipart.NewWriter(&encoded)
+		file, err := form.CreateFormFile("file", "upload")
+		if err != nil {
+			return nil, "", err
+		}
+		_, err = file.Write(value)
+		return &encoded, form.FormDataContentType(), errors.Join(err, form.Close())
+	default:
+		return &encoded, jsonType, json.NewEncoder(&encoded).Encode(value)
+	}
+}
+
+// sendAsync sends r in a goroutine. The channel receives the response, whose status is 0 if there was none.
+func (s *server) sendAsync(r request) <-chan response {
+	responses := make(chan response, 1)
+	go func() {
+		actual, _ := s.trySend(r)
+		responses <- actual
+	}()
+	return responses
+}
+
+// retryUntilAvailable repeats r while it gets 503, then requires expectedStatus and returns the body.
+func (s *server) retryUntilAvailable(r request, expectedStatus int) string {
+	s.t.Helper()
+	var actual response
+	testsupport.WaitUntil(s.t, r.path+" is available", func() bool {
+		actual = <-s.sendAsync(r)
+		return actual.status != http.StatusServiceUnavailable
+	})
+	require.Equal(s.t, expectedStatus, actual.status, "%s %s: %s", r.method, r.path, actual.body)
+	return actual.body
 }
 
 // requireResponse sends r, requires expectedStatus and returns the body.
@@ -68,53 +110,44 @@ func (s *server) requireResponse(r request, expectedStatus int) string {
 	return actual.body
 }
 
-func (s *server) publishContent() {
+// requireJSON sends r, requires status 200 and decodes the body.
+func requireJSON[T any](s *server, r request) T {
 	s.t.Helper()
-	s.requireResponse(request{http.MethodPut, "/admin/content", adminKey, contenttest.NewDocument()}, http.StatusOK)
+	var value T
+	require.NoError(s.t, json.Unmarshal([]byte(s.requireResponse(r, http.StatusOK)), &value))
+	return value
+}
+
+// publishContent publishes the test document with eventName, and returns its version.
+func (s *server) publishContent(eventName string) int64 {
+	s.t.Helper()
+	return requireJSON[content.PublishReport](s, newPublishRequest(eventName)).ContentVersion
+}
+
+// importAttendees stores confirmed attendees with the indexes 0 to attendeeCount-1.
+func (s *server) importAttendees(attendeeCount int) {
+	s.t.Helper()
+	s.requireResponse(newImportRequest(attendeeCount, "Fictional Attendee"), http.StatusOK)
+}
+
+func (s *server) getServedEvent() content.Event {
+	s.t.Helper()
+	return requireJSON[content.Document](s, contentRequest).Event
+}
+
+func (s *server) countVersions() int {
+	s.t.Helper()
+	return strings.Count(s.requireResponse(newAdminGetRequest("/admin/content/versions"), http.StatusOK), `"contentVersion"`)
+}
+
+// countRegistrations returns the number of registrations that a search for query finds.
+func (s *server) countRegistrations(query string) int {
+	s.t.Helper()
+	return requireJSON[struct{ TotalCount int }](s, newAdminGetRequest("/admin/registrations?query="+query)).TotalCount
 }
 
 // verifyCode returns the attendee token.
 func (s *server) verifyCode(email, code string) string {
 	s.t.Helper()
-	var body struct{ Token string }
-	require.NoError(s.t, json.Unmarshal([]byte(s.requireResponse(newVerifyRequest(email, code), http.StatusOK)), &body))
-	return body.Token
-}
-
-func newCodeRequest(email string) request {
-	return request{method: http.MethodPost, path: "/auth/request-code", body: map[string]string{"email": email}}
-}
-
-func newVerifyRequest(email, code string) request {
-	return request{method: http.MethodPost, path: "/auth/verify", body: map[string]string{"email": email, "code": code}}
-}
-
-// newScanRequest returns a scan at 08:42 on Day 1 of the published content.
-func newScanRequest(attendeeIndex int, scanID string) request {
-	return request{http.MethodPost, "/check-ins", checkInKey, map[string]any{
-		"badgeCode": formatBadgeCode(attendeeIndex), "scanId": scanID, "scannedAt": contenttest.GetEventTime(1, 8, 42),
-	}}
-}
-
-func formatEmail(attendeeIndex int) string {
-	return fmt.Sprintf("attendee%d@example.com", attendeeIndex)
-}
-
-func formatBadgeCode(attendeeIndex int) string {
-	return fmt.Sprintf("BADGE-%d", attendeeIndex)
-}
-
-// insertAttendees stores confirmed attendees with the indexes 0 to attendeeCount-1.
-func (d *deployment) insertAttendees(attendeeCount int) {
-	d.t.Helper()
-	var list registration.List
-	for index := range attendeeCount {
-		fields := registrationtest.NewFields("Fictional Attendee", formatEmail(index))
-		fields.BadgeCode = formatBadgeCode(index)
-		list.Records = append(list.Records, registration.Record{RegistrationID: fmt.Sprint("R-", index), Fields: fields})
-	}
-	db := testsupport.OpenDatabase(d.t, d.settings["DATABASE_URL"])
-	service := registration.NewService(db, content.NewService(db, time.Now), badgeSecret)
-	_, err := service.Import(d.t.Context(), list, registration.ImportOptions{})
-	require.NoError(d.t, err)
+	return requireJSON[struct{ Token string }](s, newVerifyRequest(email, code)).Token
 }

@@ -2,8 +2,10 @@ package faulttest
 
 import (
 	"context"
+	"flag"
 	"fmt"
 	"io/fs"
+	"net/url"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -12,6 +14,7 @@ import (
 	"syscall"
 	"testing"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/require"
 
 	"congressagenda/internal/testsupport"
@@ -30,6 +33,11 @@ var listeningPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"
 var binaryPath string
 
 func TestMain(m *testing.M) {
+	// The default is the number of cores. Fewer would wait out the timeouts in sequence, and more would exceed
+	// PostgreSQL's connection limit.
+	if err := flag.Set("test.parallel", "4"); err != nil {
+		panic(err)
+	}
 	directory, err := os.MkdirTemp("", "faulttest")
 	if err != nil {
 		panic(err)
@@ -57,20 +65,41 @@ type deployment struct {
 	t     *testing.T
 	redis *testsupport.RedisServer
 	smtp  *testsupport.SMTPServer
+	// databaseURL bypasses any proxy.
+	databaseURL string
 	// settings is the environment of the processes that start afterwards.
 	settings map[string]string
 }
 
+// newDeployment also marks t as parallel, because most tests spend their time waiting for a timeout.
 func newDeployment(t *testing.T) *deployment {
 	t.Helper()
+	t.Parallel()
 	require.NoError(t, buildBinaryOnce())
-	d := &deployment{t: t, redis: testsupport.StartRedis(t), smtp: testsupport.StartSMTP(t)}
+	d := &deployment{t: t, redis: testsupport.StartRedis(t), smtp: testsupport.StartSMTP(t), databaseURL: testsupport.CreateEmptyDatabase(t)}
 	d.settings = map[string]string{
-		"DATABASE_URL": testsupport.CreateEmptyDatabase(t), "REDIS_URL": d.redis.URL, "SMTP_URL": d.smtp.URL,
+		"DATABASE_URL": d.databaseURL, "REDIS_URL": d.redis.URL, "SMTP_URL": d.smtp.URL,
 		"MAIL_FROM": "codes@example.com", "FILES_DIRECTORY": t.TempDir(), "LISTEN_ADDRESS": "127.0.0.1:0",
 		"TOKEN_SECRET": tokenSecret, "BADGE_SECRET": badgeSecret, "ADMIN_API_KEY": adminKey, "CHECK_IN_API_KEY": checkInKey,
 	}
 	return d
+}
+
+// insertProxy puts a proxy between the processes that start afterwards and the server at the URL in settingName.
+func (d *deployment) insertProxy(settingName string) *testsupport.Proxy {
+	d.t.Helper()
+	targetURL, err := url.Parse(d.settings[settingName])
+	require.NoError(d.t, err)
+	network, address := "tcp", targetURL.Host
+	if settingName == "DATABASE_URL" {
+		config, err := pgconn.ParseConfig(d.databaseURL)
+		require.NoError(d.t, err)
+		network, address = pgconn.NetworkAddress(config.Host, config.Port)
+	}
+	proxy := testsupport.StartProxy(d.t, network, address)
+	targetURL.Host = proxy.Address
+	d.settings[settingName] = targetURL.String()
+	return proxy
 }
 
 // server is one process of the server binary.

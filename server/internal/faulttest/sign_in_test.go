@@ -15,16 +15,16 @@ import (
 
 func TestRedisOutageRefusesOnlyCodeRequests(t *testing.T) {
 	deployment := newDeployment(t)
-	deployment.insertAttendees(2)
 	server := deployment.startServer()
-	server.publishContent()
+	server.importAttendees(2)
+	server.publishContent("Congress")
 	server.requireResponse(newCodeRequest(formatEmail(0)), http.StatusAccepted)
 	code := deployment.smtp.WaitForCode(formatEmail(0))
 
 	deployment.redis.Stop()
 
 	server.requireResponse(newCodeRequest(formatEmail(1)), http.StatusServiceUnavailable)
-	server.requireResponse(request{method: http.MethodGet, path: "/content"}, http.StatusOK)
+	server.requireResponse(contentRequest, http.StatusOK)
 	token := server.verifyCode(formatEmail(0), code)
 	server.requireResponse(request{method: http.MethodGet, path: "/registration", bearer: token}, http.StatusOK)
 	assert.Contains(t, server.requireResponse(newScanRequest(0, "1"), http.StatusOK), `"admitted"`)
@@ -39,12 +39,7 @@ func TestServerThatStartedWithoutRedisRecoversWithoutRestart(t *testing.T) {
 
 	deployment.redis.Start()
 
-	testsupport.WaitUntil(t, "a code request is accepted", func() bool {
-		actual, err := server.trySend(newCodeRequest(email))
-		require.NoError(t, err)
-		require.NotEqual(t, http.StatusTooManyRequests, actual.status, "a failed request used up quota")
-		return actual.status == http.StatusAccepted
-	})
+	server.retryUntilAvailable(newCodeRequest(email), http.StatusAccepted)
 	assert.NotEmpty(t, server.verifyCode(email, deployment.smtp.WaitForCode(email)))
 }
 
@@ -65,9 +60,9 @@ func TestCodeRequestedDuringSMTPOutageIsDeliveredByAnotherInstance(t *testing.T)
 
 func TestLogsHoldNoEmailCodeTokenBadgeCodeOrSearchText(t *testing.T) {
 	deployment := newDeployment(t)
-	deployment.insertAttendees(1)
 	server := deployment.startServer()
-	server.publishContent()
+	server.importAttendees(1)
+	server.publishContent("Congress")
 	email := formatEmail(0)
 	deployment.smtp.RefuseRecipients(451)
 	server.requireResponse(newCodeRequest(email), http.StatusAccepted)
@@ -97,8 +92,8 @@ func TestLogsHoldNoEmailCodeTokenBadgeCodeOrSearchText(t *testing.T) {
 func TestFourThousandAttendeesSignInFromOneIPAddress(t *testing.T) {
 	const attendeeCount = 4000
 	deployment := newDeployment(t)
-	deployment.insertAttendees(attendeeCount)
 	server := deployment.startServer()
+	server.importAttendees(attendeeCount)
 	sendAll := func(requests []request, expectedStatus int) error {
 		var group errgroup.Group
 		group.SetLimit(clientCount)

@@ -84,7 +84,7 @@ func (a *api) handleError(c *fiber.Ctx, err error) error {
 	if status == fiber.StatusUnauthorized {
 		c.Set(fiber.HeaderWWWAuthenticate, "Bearer")
 	}
-	if status == fiber.StatusRequestEntityTooLarge {
+	if status == fiber.StatusRequestEntityTooLarge || status == fiber.StatusRequestHeaderFieldsTooLarge {
 		c.Context().SetConnectionClose()
 		enableLingeringClose(c.Context().Conn())
 	}

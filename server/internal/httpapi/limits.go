@@ -17,7 +17,7 @@ const (
 	uploadReadTimeout = 2 * time.Minute
 )
 
-// uploadPathPrefixes lists the paths that take uploadBodyLimit and the upload timeouts.
+// uploadPathPrefixes lists the paths that take uploadBodyLimit and uploadReadTimeout.
 var uploadPathPrefixes = []string{"/admin/", "/console/programme/", "/console/registrations/"}
 
 func isUploadPath(requestURI []byte) bool {

@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"crypto/subtle"
 	"log/slog"
+	"regexp"
 	"runtime/debug"
 	"strings"
 	"time"
@@ -18,11 +19,14 @@ import (
 
 const (
 	// requestTimeout is below the app's 15 s, so the app receives a 503 instead of timing out.
-	requestTimeout       = 10 * time.Second
-	uploadRequestTimeout = 2 * time.Minute
-	preflightMaxAge      = 2 * time.Hour
-	cacheControlNoStore  = "no-store"
+	requestTimeout      = 10 * time.Second
+	fileRequestTimeout  = 2 * time.Minute
+	preflightMaxAge     = 2 * time.Hour
+	cacheControlNoStore = "no-store"
 )
+
+// fileRoutePattern matches the routes that process a whole spreadsheet or image, and so take fileRequestTimeout.
+var fileRoutePattern = regexp.MustCompile(`/(import|export|previews|files)(/|$)`)
 
 var (
 	errUnauthorized = apperror.New(apperror.KindUnauthorized, "unauthorized",
@@ -65,8 +69,8 @@ func rejectContentEncoding(c *fiber.Ctx) error {
 // setRequestDeadline bounds the context that handlers pass to services as c.UserContext().
 func setRequestDeadline(c *fiber.Ctx) error {
 	timeout := requestTimeout
-	if isUploadPath(c.Request().Header.RequestURI()) {
-		timeout = uploadRequestTimeout
+	if isUploadPath(c.Request().Header.RequestURI()) && fileRoutePattern.MatchString(c.Path()) {
+		timeout = fileRequestTimeout
 	}
 	ctx, cancel := context.WithTimeout(c.UserContext(), timeout)
 	defer cancel()
