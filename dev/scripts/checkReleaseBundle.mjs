@@ -12,7 +12,7 @@ const API_URL = 'https://api.example.com';
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'congress-agenda-bundle-'));
 try {
   // --source-maps moves debug information out of the bytecode, so sizes need a plain export.
-  const mappedBundlePaths = await exportBundles('mapped', ['--source-maps', '--no-bytecode']);
+  const mappedBundlePaths = await exportBundles('mapped', ['--source-maps']);
   const bytecodePaths = await exportBundles('plain', []);
 
   for (const platform of PLATFORMS) {
