@@ -67,12 +67,14 @@ func (h *console) showDesk(c *fiber.Ctx) error {
 	return h.render(c, deskPage, activity)
 }
 
+// getDeskActivity includes the CSRF token, so an open desk keeps working after a new sign-in in another tab.
 func (h *console) getDeskActivity(c *fiber.Ctx) error {
 	activity, err := h.loadDeskActivity(c.UserContext())
 	if err != nil {
 		return err
 	}
-	return sendDeskFragments(c, fiber.Map{}, activity, "headingHtml", "recentScansHtml")
+	response := fiber.Map{csrfFieldName: deriveCSRFToken(getSignIn(c).token)}
+	return sendDeskFragments(c, response, activity, "headingHtml", "recentScansHtml")
 }
 
 // searchPeople is a POST, which keeps the search text out of a proxy's access log.

@@ -27,8 +27,7 @@ var fieldLabels = map[string]string{
 
 // summaryFields names the field that summarizes an added or removed record.
 var summaryFields = map[content.Entity]string{
-	content.EntityEvent: "startDate", content.EntitySpeaker: "country", content.EntityProduct: "dateText",
-	content.EntityContactChannel: "value",
+	content.EntitySpeaker: "country", content.EntityProduct: "dateText", content.EntityContactChannel: "value",
 }
 
 // describer formats the records of one document, with names in place of IDs.
@@ -61,6 +60,9 @@ func (d describer) describeFields(key content.RecordKey) map[string]string {
 func (d describer) summarizeRecord(key content.RecordKey) string {
 	if session, isSession := d.recordsByKey[key].(content.Session); isSession {
 		return d.summarizeSession(session)
+	}
+	if key.Entity == content.EntityEvent {
+		return fmt.Sprintf("%s to %s, %s", d.event.StartDate, d.event.EndDate, d.event.TimeZone)
 	}
 	if jsonName, hasSummary := summaryFields[key.Entity]; hasSummary {
 		return d.describeFields(key)[jsonName]

@@ -42,7 +42,7 @@ var statusTags = map[registration.Status]tag{
 var productLabels = map[content.ProductKind]string{
 	content.ProductKindCongress:        "Congress",
 	content.ProductKindCadavericCourse: "Cadaveric course",
-	content.ProductKindMasterclass:     "Masterclass",
+	content.ProductKindMasterclass:     "Advanced masterclass",
 }
 
 var numberPrinter = message.NewPrinter(language.BritishEnglish)

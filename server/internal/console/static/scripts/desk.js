@@ -8,7 +8,7 @@ import { playSound } from './sound.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
 const SYNC_INTERVAL_MS = 5000;
-const SIGNED_OUT_STATUSES = [401, 403];
+const SIGNED_OUT_STATUS = 401;
 // Sending the same scan again cannot succeed after one of these.
 const PERMANENT_FAILURE_STATUSES = [400, 413, 422];
 
@@ -59,7 +59,7 @@ async function sendDeskRequest(path, body) {
     signedOutNotice.hidden = true;
     return response;
   } catch (error) {
-    if (SIGNED_OUT_STATUSES.includes(error.status)) signedOutNotice.hidden = false;
+    if (error.status === SIGNED_OUT_STATUS) signedOutNotice.hidden = false;
     throw error;
   }
 }

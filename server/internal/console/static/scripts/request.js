@@ -1,4 +1,4 @@
-const csrfToken = document.querySelector('meta[name="csrf-token"]').content;
+let csrfToken = document.querySelector('meta[name="csrf-token"]').content;
 
 /** A failed request. `message` is for the user; `status` is 0 if the server gave no JSON response. */
 export class RequestError extends Error {
@@ -9,7 +9,8 @@ export class RequestError extends Error {
 }
 
 /**
- * Sends a GET, or a POST of `body`, to a console path and resolves to the JSON response.
+ * Sends a GET, or a POST of `body`, to a console path and resolves to the JSON response. A
+ * `csrfToken` in the response replaces the page's.
  *
  * @param {string} path The path after /console.
  * @param {{ body?: FormData | object, timeoutMs: number }} options
@@ -34,5 +35,6 @@ export async function sendRequest(path, { body, timeoutMs }) {
     );
   }
   if (!response.ok) throw new RequestError(response.status, data.message);
+  csrfToken = data.csrfToken ?? csrfToken;
   return data;
 }

@@ -145,7 +145,7 @@
 }
 .steps > li {
   display: grid;
-  grid-template-columns: auto minmax(0, 40rem);
+  grid-template-columns: 2rem minmax(0, 46rem);
   gap: 1rem;
   padding-block: 1.25rem;
   counter-increment: step;

@@ -43,7 +43,7 @@
   margin-block: 0.125rem 0.25rem;
   font: 600 2.5rem/1.15 var(--display-font);
 }
-.result-title:first-child,
+.result:not(.neutral) .result-title:first-child,
 .result-advice {
   color: var(--tone);
 }

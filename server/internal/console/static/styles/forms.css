@@ -188,3 +188,20 @@ select,
   height: 1.125rem;
   accent-color: var(--primary);
 }
+
+@media screen and (width < 45rem) {
+  .field-row {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+  .field-row > .field:not(:has([type='time'])) {
+    grid-column: 1 / -1;
+  }
+  .page-heading .actions,
+  .page-heading .actions > *,
+  .dialog .actions > :not(.plain) {
+    flex: auto;
+  }
+  .page-heading form .button {
+    width: 100%;
+  }
+}

@@ -68,7 +68,7 @@ tbody:first-child tr:first-child {
     width: 30%;
   }
   .sessions tbody th {
-    width: 58%;
+    width: 52%;
   }
 }
 
@@ -96,7 +96,8 @@ tbody:first-child tr:first-child {
   .stacking :is(th, td) {
     padding: 0;
   }
-  .stacking td:empty {
+  .stacking td:empty,
+  .stacking td.absent {
     display: none;
   }
   .stacking .row-action {

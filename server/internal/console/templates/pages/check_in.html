@@ -10,12 +10,12 @@
 <form id="scan-form" class="search-field scan-field" data-server-time="{{.Data.ServerTime.UnixMilli}}">
   {{template "icon" "scan"}}
   <input id="scan-input" aria-label="Scan a badge, or search by name, email or registration ID"
-    placeholder="Scan a badge, or search by name, email or registration ID" maxlength="400"
+    placeholder="Scan, or type a name, email or ID" maxlength="400"
     autocomplete="off" autocapitalize="off" autocorrect="off" spellcheck="false" enterkeyhint="search" autofocus>
 </form>
 <div id="matches"></div>
 <div id="result" aria-live="assertive" aria-atomic="true">
-  {{template "statusPanel" createMap "Tone" "neutral" "Icon" "scan" "Title" "Ready to scan" "Text" "No phone or badge? Type their name above."}}
+  {{template "statusPanel" createMap "Tone" "neutral" "Icon" "scan" "Title" "Ready to scan" "Text" "No phone? Type their name above."}}
 </div>
 <div id="signed-out" class="notice error" role="alert" hidden>
   {{template "icon" "error"}}
@@ -90,7 +90,7 @@
           {{range .Attendance}}{{if eq .Day $.Day}}<span class="tag warning">Checked in at {{formatClock .CheckedInAt}}</span>{{end}}{{end}}
         </td>
         <td class="row-action narrow">
-          <button class="button small primary" data-registration-id="{{.RegistrationID}}" aria-label="Admit {{.FullName}}">Admit</button>
+          <button class="button small {{if eq .Status "confirmed"}}primary{{end}}" data-registration-id="{{.RegistrationID}}" aria-label="Admit {{.FullName}}">Admit</button>
         </td>
       </tr>
       {{end}}

@@ -3,7 +3,7 @@
 {{define "head"}}<link rel="stylesheet" href="{{getStaticURL "styles/door-list.css"}}">{{end}}
 
 {{define "content"}}
-{{template "backLink" createMap "URL" "/console/registrations/files" "Label" "Import and export"}}
+{{template "backLink" createMap "URL" "/console/registrations/files" "Label" "Import, export, print"}}
 {{with .Data}}
 <div class="page-heading">
   <div>

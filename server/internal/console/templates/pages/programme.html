@@ -10,7 +10,7 @@
 {{end}}
 
 {{define "uploadForm"}}
-<form class="stack upload-form" method="post" action="/console/programme/previews" enctype="multipart/form-data">
+<form class="stack" method="post" action="/console/programme/previews" enctype="multipart/form-data">
   {{template "csrfField" .}}
   {{template "spreadsheetField"}}
   <div data-csv-only>
@@ -21,12 +21,14 @@
 {{end}}
 
 {{define "firstRun"}}
+{{if not .Error}}
 <section class="hero">
   {{template "lotus"}}
   <p class="eyebrow">Nothing is published yet</p>
   <h2>Put your congress in the app</h2>
   <p>One Excel workbook holds the sessions, speakers, venue, hotels and contacts.</p>
 </section>
+{{end}}
 <ol class="card steps">
   <li>
     <div class="stack">

@@ -1,8 +1,8 @@
-{{define "title"}}Import and export{{end}}
+{{define "title"}}Import, export, print{{end}}
 
 {{define "content"}}
 {{template "backLink" createMap "URL" "/console/registrations" "Label" "Registrations"}}
-<h1>Import and export</h1>
+<h1>Import, export, print</h1>
 {{template "uploadError" .}}
 <div class="columns">
   <form class="card stack" method="post" action="/console/registrations/previews" enctype="multipart/form-data">

@@ -8,7 +8,7 @@
     <p class="muted">{{formatCount .TotalCount "registration"}}{{if .Query}} found{{end}}</p>
   </div>
   <div class="actions">
-    <a class="button" href="/console/registrations/files">Import and export</a>
+    <a class="button" href="/console/registrations/files">Import, export, print</a>
     <a class="button primary" href="/console/registrations/new">{{template "icon" "plus"}}Add one</a>
   </div>
 </div>
@@ -35,7 +35,7 @@
           <span class="caption">{{or .Email "No email"}}</span>
         </th>
         <td>{{formatProducts .Products}} <span class="caption">{{.RegistrationID}} · {{.Category}}</span></td>
-        <td class="muted">{{range .Attendance}}<div>Day {{.Day}}, {{formatClock .CheckedInAt}}</div>{{end}}</td>
+        <td class="muted">{{range .Attendance}}<div>Day {{.Day}} at {{formatClock .CheckedInAt}}</div>{{end}}</td>
         <td class="narrow">{{template "tag" getStatusTag .Status}}</td>
       </tr>
       {{end}}

@@ -24,7 +24,7 @@
           <tr data-filter-item>
             <td class="narrow muted">{{formatClock .StartsAt}}–{{formatClock .EndsAt}}</td>
             <th scope="row"><bdi>{{.Title}}</bdi> <span class="caption">{{.SpeakerNames}}</span></th>
-            <td class="muted">{{.HallName}}{{with .Room}}, {{.}}{{end}}</td>
+            <td class="muted">{{.HallName}} <span class="caption">{{.Room}}</span></td>
             <td class="row-action">
               <a class="button small" href="/console/programme/sessions/edit?id={{.ID}}" aria-label="Change {{.Title}}">Change</a>
             </td>

@@ -25,7 +25,7 @@
       <tr>
         <td class="narrow">{{template "tag" .Tag}}</td>
         <th scope="row"><bdi>{{.Subject}}</bdi>{{with .Caption}} <span class="caption">{{.}}</span>{{end}}</th>
-        <td class="muted value" data-label="Now">{{template "changeValue" .Before}}</td>
+        <td class="muted value {{if not .Before}}absent{{end}}" data-label="Now">{{template "changeValue" .Before}}</td>
         <td class="value" data-label="After">{{template "changeValue" .After}}</td>
       </tr>
       {{end}}
@@ -34,4 +34,4 @@
 </div>
 {{end}}
 
-{{define "changeValue"}}{{if isFileURL .}}<img class="thumbnail" src="{{.}}" alt="Uploaded picture" loading="lazy">{{else}}<bdi>{{or . "—"}}</bdi>{{end}}{{end}}
+{{define "changeValue"}}{{if isFileURL .}}<img class="thumbnail" src="{{.}}" alt="Uploaded picture" loading="lazy">{{else if .}}<bdi>{{.}}</bdi>{{else}}—{{end}}{{end}}
