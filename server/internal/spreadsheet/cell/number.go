@@ -34,6 +34,19 @@ func ParseCoordinate(value Value) (float64, error) {
 	return degrees, nil
 }
 
+// FormatStoredNumber returns the shortest form of a stored decimal, which is the form that was typed. Excel stores
+// 1.1 as "1.1000000000000001", and Google Sheets stores 101 as "101.0". Any other text is returned unchanged.
+func FormatStoredNumber(text string) string {
+	if !strings.Contains(text, ".") || strings.ContainsAny(text, "eE") {
+		return text
+	}
+	number, err := strconv.ParseFloat(text, 64)
+	if err != nil {
+		return text
+	}
+	return strconv.FormatFloat(number, 'f', -1, 64)
+}
+
 // parseDecimal parses a finite number with a decimal point or a decimal comma.
 func parseDecimal(text string) (float64, bool) {
 	if !decimalPattern.MatchString(text) {

@@ -1,12 +1,16 @@
 package cell
 
 import (
+	"regexp"
 	"strings"
 
 	"congressagenda/internal/content"
 )
 
-// productWords is ordered, so that "Pre-congress cadaveric course" is the course.
+// congressQualifierPattern matches the words that date another product. They must not grant entry to the congress.
+var congressQualifierPattern = regexp.MustCompile(`(?i)\b(pre|post)[\s\p{Pd}]*congress`)
+
+// productWords is ordered, so that "Congress cadaveric course" is the course.
 var productWords = []struct {
 	word string
 	kind content.ProductKind
@@ -18,7 +22,7 @@ var productWords = []struct {
 
 // FindProductKind returns the product that a word of text names, and whether there is one.
 func FindProductKind(text string) (content.ProductKind, bool) {
-	keyword := ToKeyword(text)
+	keyword := ToKeyword(congressQualifierPattern.ReplaceAllString(text, ""))
 	for _, product := range productWords {
 		if strings.Contains(keyword, product.word) {
 			return product.kind, true

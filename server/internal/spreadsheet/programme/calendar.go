@@ -8,6 +8,9 @@ import (
 	"congressagenda/internal/spreadsheet/table"
 )
 
+// minUsualStartClock is the earliest start without a warning. An earlier one is usually an afternoon time without PM.
+const minUsualStartClock = 7 * time.Hour
+
 // calendar converts between the Date, Start and End cells of a session and instants.
 type calendar struct {
 	// firstDay is the event's start date at midnight UTC.
@@ -48,8 +51,13 @@ func (c calendar) readTimes(row *table.Row) (startsAt, endsAt time.Time) {
 	}
 
 	startsAt = c.resolveStart(date, start)
-	if startDate, _ := c.splitInstant(startsAt); !start.instant.IsZero() && !startDate.Equal(date) {
+	startDate, startClock := c.splitInstant(startsAt)
+	if !start.instant.IsZero() && !startDate.Equal(date) {
 		row.AddError(columnStart, "This cell names another day than the Date cell. Write only the time, like 09:00.")
+	}
+	if startClock < minUsualStartClock {
+		row.AddWarning(columnStart, "This session starts at "+startsAt.In(c.location).Format("3:04 PM on 2 January")+
+			". For an afternoon time, write it like 14:30 or 2:30 PM.")
 	}
 	return startsAt, c.resolveEnd(date, end, startsAt)
 }

@@ -200,3 +200,11 @@ func TestPhoneNumberWithoutACountryCodeGetsAWarning(t *testing.T) {
 	require.Len(t, draft.Warnings, 1)
 	assert.Equal(t, "Contacts, row 3", draft.Warnings[0].FormatLocation())
 }
+
+func TestAfternoonTimeWithoutPMGetsAWarning(t *testing.T) {
+	draft := importValidSheets(t, newSessionsSheet("Day 1|2:30|3:00|Hall A|Lips", "Day 1|7:00|8:00|Hall A|Breakfast symposium"))
+
+	require.Len(t, draft.Warnings, 1)
+	assert.Equal(t, "Sessions, row 2", draft.Warnings[0].FormatLocation())
+	assert.Contains(t, draft.Warnings[0].Message, "2:30 AM on 4 December")
+}

@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
-	"strings"
 
 	"congressagenda/internal/content"
 	"congressagenda/internal/normalize"
@@ -13,18 +12,6 @@ import (
 	"congressagenda/internal/spreadsheet/cell"
 	"congressagenda/internal/spreadsheet/table"
 )
-
-var statusesByKeyword = map[string]registration.Status{
-	"paid": registration.StatusConfirmed, "confirmed": registration.StatusConfirmed,
-	"completed": registration.StatusConfirmed, "attending": registration.StatusConfirmed,
-
-	"pending": registration.StatusPendingPayment, "unpaid": registration.StatusPendingPayment,
-	"pendingpayment": registration.StatusPendingPayment, "onhold": registration.StatusPendingPayment,
-
-	"cancelled": registration.StatusCancelled, "canceled": registration.StatusCancelled,
-	"refunded": registration.StatusCancelled, "expired": registration.StatusCancelled,
-	"notattending": registration.StatusCancelled,
-}
 
 // Parse reads file into a list with one record for each registration ID. It returns an error only if the file or its
 // header is unusable. An unknown status or product stays in its record as typed, so that registration's Import
@@ -43,12 +30,12 @@ func Parse(file table.File, publishedProducts []content.Product) (registration.L
 	records := make([]registration.Record, 0, len(sheet.Rows))
 	indexesByID := make(map[string]int, len(sheet.Rows))
 	for _, row := range sheet.Rows {
-		record := readRecord(row, products)
+		record := readRecord(sheet, row, products)
 		if !row.IsValid() {
 			continue
 		}
 		if index, isRepeated := indexesByID[record.RegistrationID]; isRepeated && hasKnownValues(record) {
-			mergeRecord(&records[index], record, row)
+			mergeRecord(&records[index], record, sheet, row)
 			continue
 		}
 		if record.RegistrationID != "" && hasKnownValues(record) {
@@ -67,37 +54,12 @@ func Parse(file table.File, publishedProducts []content.Product) (registration.L
 	}, nil
 }
 
-func readRecord(row *table.Row, products *productParser) registration.Record {
-	statusText := row.GetText(columnStatus)
-	return registration.Record{
-		Row:            row.Number,
-		RegistrationID: table.ParseOptional(row, columnID, cell.ParseIdentifier),
-		Fields: registration.Fields{
-			FullName:  readFullName(row),
-			Email:     normalize.Email(row.GetText(columnEmail)),
-			Category:  row.GetText(columnCategory),
-			Products:  products.readProducts(row),
-			Status:    cmp.Or(statusesByKeyword[cell.ToKeyword(statusText)], registration.Status(statusText)),
-			BadgeCode: table.ParseOptional(row, columnBadgeCode, cell.ParseIdentifier),
-		},
-	}
-}
-
-func readFullName(row *table.Row) string {
-	fullName, firstName, lastName := row.GetText(columnFullName), row.GetText(columnFirstName), row.GetText(columnLastName)
-	// Beside a "Surname" column, "Name" may be the first name.
-	if fullName != "" && (firstName != "" || strings.Contains(normalize.SearchKey(fullName), normalize.SearchKey(lastName))) {
-		return fullName
-	}
-	return strings.TrimSpace(cmp.Or(fullName, firstName) + " " + lastName)
-}
-
 func hasKnownValues(record registration.Record) bool {
 	return slices.Contains(registration.Statuses, record.Status) && !slices.ContainsFunc(record.Products, isUnknownProduct)
 }
 
 // mergeRecord adds the products of a repeated registration ID to its first record, or reports a conflict in row.
-func mergeRecord(first *registration.Record, repeated registration.Record, row *table.Row) {
+func mergeRecord(first *registration.Record, repeated registration.Record, sheet *table.Table, row *table.Row) {
 	if normalize.PersonNameKey(first.FullName) != normalize.PersonNameKey(repeated.FullName) || first.Status != repeated.Status {
 		row.AddError(columnID, fmt.Sprintf("%s is also in row %d, with another name or status. "+
 			"Give each person an ID of their own, or delete the outdated row.", cell.Quote(first.RegistrationID), first.Row))
@@ -114,23 +76,27 @@ func mergeRecord(first *registration.Record, repeated registration.Record, row *
 		}
 		return cmp.Or(firstText, repeatedText)
 	}
-	first.Email = mergeText(columnEmail, first.Email, repeated.Email)
+	first.Email = mergeText(selectColumn(sheet, columnAttendeeEmail, columnEmail), first.Email, repeated.Email)
 	first.Category = mergeText(columnCategory, first.Category, repeated.Category)
 	first.BadgeCode = mergeText(columnBadgeCode, first.BadgeCode, repeated.BadgeCode)
 }
 
 func mapColumnNames(sheet *table.Table) map[registration.Field]string {
-	nameColumn := columnFullName
-	if !sheet.HasColumn(columnFullName) {
-		nameColumn = columnFirstName
-	}
 	return map[registration.Field]string{
 		registration.FieldRegistrationID: sheet.GetHeader(columnID),
-		registration.FieldFullName:       sheet.GetHeader(nameColumn),
-		registration.FieldEmail:          sheet.GetHeader(columnEmail),
+		registration.FieldFullName:       sheet.GetHeader(selectColumn(sheet, columnFullName, columnFirstName)),
+		registration.FieldEmail:          sheet.GetHeader(selectColumn(sheet, columnAttendeeEmail, columnEmail)),
 		registration.FieldCategory:       sheet.GetHeader(columnCategory),
 		registration.FieldProducts:       sheet.GetHeader(columnProducts),
-		registration.FieldStatus:         sheet.GetHeader(columnStatus),
+		registration.FieldStatus:         sheet.GetHeader(selectColumn(sheet, columnStatus, columnPaymentStatus)),
 		registration.FieldBadgeCode:      sheet.GetHeader(columnBadgeCode),
 	}
+}
+
+// selectColumn returns preferred if sheet has that column, and otherwise fallback.
+func selectColumn(sheet *table.Table, preferred, fallback string) string {
+	if sheet.HasColumn(preferred) {
+		return preferred
+	}
+	return fallback
 }

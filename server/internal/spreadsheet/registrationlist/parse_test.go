@@ -123,3 +123,53 @@ func TestIDInScientificNotationIsAnError(t *testing.T) {
 	require.Len(t, list.RowErrors, 1)
 	assert.Contains(t, list.RowErrors[0].Message, "Format the column as Text")
 }
+
+func TestSurnameThatIsASubstringOfTheFirstNameIsKept(t *testing.T) {
+	for cells, expected := range map[string]string{"Khalid|Ali": "Khalid Ali", "Dalia Ali|Ali": "Dalia Ali", "Dalia|": "Dalia"} {
+		list := parseValidCSV(t, "ID|Email|Status|Name|Surname", "A1||paid|"+cells)
+		assert.Equal(t, expected, list.Records[0].FullName, cells)
+	}
+}
+
+func TestFullNameColumnIsNotExtendedByTheLastName(t *testing.T) {
+	list := parseValidCSV(t, "ID|Email|Status|Full name|Last name", "A1||paid|Mona El Sayed|Elsayed")
+	assert.Equal(t, "Mona El Sayed", list.Records[0].FullName)
+}
+
+func TestAttendeeEmailTakesPrecedenceUnlessBlank(t *testing.T) {
+	list := parseValidCSV(t, "ID|Name|Status|E-mail|Attendee email",
+		"A1|Mona|paid|clinic@example.com|mona@example.com", "A2|Tarek|paid|tarek@example.com|")
+
+	assert.Equal(t, "mona@example.com", list.Records[0].Email)
+	assert.Equal(t, "tarek@example.com", list.Records[1].Email)
+}
+
+func TestPaymentStatusSubstitutesForStatus(t *testing.T) {
+	list := parseValidCSV(t, "ID|Name|Email|Payment status", "A1|Mona||Paid")
+
+	assert.Equal(t, registration.StatusConfirmed, list.Records[0].Status)
+	assert.Equal(t, "Payment status", list.ColumnNames[registration.FieldStatus])
+	assert.Empty(t, list.Warnings)
+}
+
+func TestConflictingStatusColumnsGiveTheWorseStatusAndAWarning(t *testing.T) {
+	for cells, expected := range map[string]registration.Status{
+		"Confirmed|Unpaid": registration.StatusPendingPayment,
+		"Cancelled|Paid":   registration.StatusCancelled,
+	} {
+		list := parseValidCSV(t, "ID|Name|Email|Order status|Payment status", "A1|Mona||"+cells)
+		assert.Equal(t, expected, list.Records[0].Status, cells)
+		assert.Equal(t, []string{"Registrations:2:Payment status"}, spreadsheettest.FormatLocations(list.Warnings), cells)
+	}
+}
+
+func TestPreCongressAndPostCongressAreNotTheCongress(t *testing.T) {
+	for text, expected := range map[string]string{
+		"Masterclass / post-congress":        "masterclass",
+		"Cadaveric course, pre-congress day": "cadaveric_course,pre-congress day",
+		"Pre-congress course":                "Pre-congress course",
+		"Congress with pre-congress welcome": "congress",
+	} {
+		assert.Equal(t, expected, parseValidCSV(t, listHeader, "A1|Mona||paid|"+text).Records[0].Products.String(), text)
+	}
+}

@@ -19,6 +19,9 @@ const (
 	columnProducts  = "Products"
 	columnStatus    = "Status"
 	columnBadgeCode = "Badge code"
+
+	columnAttendeeEmail = "Attendee email"
+	columnPaymentStatus = "Payment status"
 )
 
 // recordColumns are in every export, in this order.
@@ -32,7 +35,11 @@ var recordColumns = []table.Column{
 		Synonyms:    []string{"Attendee name", "Participant name", "Name"},
 		Substitutes: []string{columnFirstName, columnLastName},
 	},
-	{Name: columnEmail, IsRequired: true, Width: 36, Synonyms: []string{"Attendee email", "Email address"}},
+	{
+		Name: columnEmail, IsRequired: true, Width: 36,
+		Synonyms:    []string{"Email address"},
+		Substitutes: []string{columnAttendeeEmail},
+	},
 	{Name: columnCategory, Width: 18, Synonyms: []string{"Attendee category", "Attendee type"}},
 	{
 		Name: columnProducts, Width: 40, Synonyms: []string{"Product", "Ticket type", "Ticket name", "Ticket"},
@@ -40,8 +47,9 @@ var recordColumns = []table.Column{
 	},
 	{
 		Name: columnStatus, IsRequired: true, Width: 18,
-		Synonyms: []string{"Payment status", "Order status", "Registration status", "Attendee status"},
-		Choices:  []string{"Confirmed", "Pending payment", "Cancelled"},
+		Synonyms:    []string{"Order status", "Registration status", "Attendee status"},
+		Substitutes: []string{columnPaymentStatus},
+		Choices:     []string{"Confirmed", "Pending payment", "Cancelled"},
 	},
 }
 
@@ -49,6 +57,8 @@ var badgeCodeColumn = table.Column{Name: columnBadgeCode, Width: 30}
 
 var importSchema = newSchema(
 	badgeCodeColumn,
+	table.Column{Name: columnAttendeeEmail},
+	table.Column{Name: columnPaymentStatus},
 	table.Column{Name: columnFirstName, Synonyms: []string{"Attendee first name", "Given name", "Forename"}},
 	table.Column{Name: columnLastName, Synonyms: []string{"Attendee last name", "Family name", "Surname"}},
 )

@@ -54,6 +54,9 @@ func newRawRow(number int, texts []string, kinds []cell.Kind) (rawRow, bool) {
 		if index < len(kinds) {
 			values[index].Kind = kinds[index]
 		}
+		if values[index].IsNumber() {
+			values[index].Text = cell.FormatStoredNumber(values[index].Text)
+		}
 	}
 	return rawRow{number, values, cellCount}, len(values) > 0
 }

@@ -181,3 +181,11 @@ func FuzzReadList(f *testing.F) {
 		}
 	})
 }
+
+func TestNumberCellIsReadAsTyped(t *testing.T) {
+	data := spreadsheettest.NewWorkbook(t, spreadsheettest.Sheet{Name: "Talks", Rows: [][]any{{"Hall", "Title", "E-mail"}, {1.1, 101, "2.50"}}})
+	data = spreadsheettest.EditPart(t, data, firstSheetPart,
+		strings.NewReplacer("<v>1.1</v>", "<v>1.1000000000000001</v>", "<v>101</v>", "<v>101.0</v>").Replace)
+
+	assertRows(t, data, "2|1.1|101|2.50")
+}
