@@ -101,7 +101,7 @@ export default function CodeStep({ email, initialDelivery, onVerified, onLocked,
       {delivery.isRateLimited && (
         <Notice
           icon={Hourglass}
-          message="We can't send another code yet. Use the latest one: a code works for 10 minutes."
+          message="It was too soon for another code. Use the latest one: it works for 10 minutes."
         />
       )}
       <WrapRow style={styles.links}>

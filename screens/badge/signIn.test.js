@@ -97,7 +97,7 @@ describe('email step', () => {
 
     await submitEmail();
 
-    expect(screen.getByText(/can't send another code yet/)).toBeOnTheScreen();
+    expect(screen.getByText(/too soon for another code/)).toBeOnTheScreen();
     expect(screen.getByText('Resend in 2:05')).toBeOnTheScreen();
   });
 
