@@ -61,6 +61,7 @@ export async function searchFor(query) {
  */
 export async function launchApp({ path = '', server = createTestServer(), ...options } = {}) {
   const services = createTestServices(options);
+  server.isReachable = services.network.getIsOnline;
   Linking.getInitialURL.mockResolvedValue(LINK_PREFIX + path);
   render(<App services={services} />);
   await flushPendingWork();

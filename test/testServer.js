@@ -13,8 +13,15 @@ export function createTestServer(content = createContent()) {
   const server = {
     content,
     mock: new MockAdapter(axios),
+    isReachable: () => true,
     countRequests: (url) => server.mock.history.filter((request) => request.url === url).length,
   };
+
+  const mockAdapter = server.mock.adapter();
+  axios.defaults.adapter = (config) =>
+    server.isReachable()
+      ? mockAdapter(config)
+      : Promise.reject(new Error('network is unreachable'));
 
   server.mock
     .onGet('/content/version')

@@ -17,7 +17,7 @@ export function createMemoryStorage() {
   };
 }
 
-/** Adds `setIsOnline` and the list of opened `sockets` to the network service. */
+/** Adds `getIsOnline`, `setIsOnline` and the list of opened `sockets` to the network service. */
 function createTestNetwork(initialIsOnline) {
   const listeners = new Set();
   const sockets = [];
@@ -25,6 +25,7 @@ function createTestNetwork(initialIsOnline) {
 
   return {
     sockets,
+    getIsOnline: () => isOnline,
     subscribe(listener) {
       listeners.add(listener);
       listener(isOnline);

@@ -11,14 +11,14 @@ import Text from '../ui/Text';
 import WrapRow from '../ui/WrapRow';
 import { getSessionType } from './sessionTypes';
 import { createTimingTags } from './timingTags';
-import { useScheduleChange } from './useScheduleChange';
+import { useAcknowledgedScheduleChange } from './useAcknowledgedScheduleChange';
 import { createUpdatedTags } from './useUpdatedTags';
 
 /** The tags, title, time and hall at the top of the session screen. */
 export default function SessionSummary({ session }) {
   const nowMs = useNow();
   const zoneLabel = useSelector(selectZoneLabel);
-  const scheduleChange = useScheduleChange(session);
+  const scheduleChange = useAcknowledgedScheduleChange(session);
   const tags = [
     { ...getSessionType(session), tone: 'primary' },
     ...createTimingTags(session, nowMs),

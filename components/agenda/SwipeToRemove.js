@@ -1,6 +1,6 @@
 import StarOff from 'lucide-react-native/icons/star-off';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,6 +13,7 @@ const ACTION_WIDTH = 96;
 /** A swipe to the left collapses the row and then calls `onRemove`. */
 export default function SwipeToRemove({ onRemove, children }) {
   const { colors } = useTheme();
+  const windowWidth = useWindowDimensions().width;
   const [isSwiping, setIsSwiping] = useState(false);
   const rowHeight = useSharedValue(0);
   const collapseProgress = useSharedValue(0);
@@ -40,6 +41,8 @@ export default function SwipeToRemove({ onRemove, children }) {
       style={collapseStyle}
     >
       <ReanimatedSwipeable
+        // A drag to the right belongs to the navigator's back gesture.
+        dragOffsetFromLeftEdge={windowWidth}
         rightThreshold={ACTION_WIDTH * 0.8}
         renderRightActions={renderAction}
         onSwipeableOpenStartDrag={() => setIsSwiping(true)}

@@ -11,19 +11,19 @@ export default function SyncRefreshControl(props) {
   const { colors } = useTheme();
   const sync = useSync();
   const isSyncing = useSelector(selectIsSyncing);
-  const [isPulled, setIsPulled] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
-  if (isPulled && !isSyncing) setIsPulled(false);
+  if (isRefreshing && !isSyncing) setIsRefreshing(false);
 
   function handleRefresh() {
     sync({ isManual: true });
-    setIsPulled(true);
+    setIsRefreshing(true);
   }
 
   return (
     <RefreshControl
       {...props}
-      refreshing={isPulled}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}

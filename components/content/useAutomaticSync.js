@@ -2,26 +2,40 @@ import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectIsInForeground, selectIsOnline } from '../../util/state/deviceSlice';
-import { selectIsSyncing } from '../../util/state/syncSlice';
+import { selectIsSyncing, selectLastSyncOutcome } from '../../util/state/syncSlice';
+import { applyJitter, MINUTE_MS } from '../../util/time/durations';
 import { useSync } from './useSync';
 
-/** Syncs on launch, on return to the foreground and on reconnect. */
+const POLL_INTERVAL_MS = 6 * MINUTE_MS;
+const RETRY_INTERVAL_MS = MINUTE_MS;
+
+/** Syncs on launch, on return to the foreground, on reconnect, and periodically while open. */
 export function useAutomaticSync() {
   const sync = useSync();
   const isOnline = useSelector(selectIsOnline);
   const isInForeground = useSelector(selectIsInForeground);
   const isSyncing = useSelector(selectIsSyncing);
-  const canSync = isOnline && isInForeground;
+  const hasFailed = useSelector(selectLastSyncOutcome) === 'failed';
   const isSyncDueRef = useRef(false);
 
   useEffect(() => {
-    isSyncDueRef.current = canSync;
-  }, [canSync]);
+    if (isInForeground) isSyncDueRef.current = true;
+  }, [isInForeground]);
 
-  // A running sync may be stalled on the previous connection, so a due one follows it.
   useEffect(() => {
-    if (!isSyncDueRef.current || isSyncing) return;
-    isSyncDueRef.current = false;
-    sync();
-  }, [canSync, isSyncing, sync]);
+    if (isOnline) isSyncDueRef.current = true;
+  }, [isOnline]);
+
+  useEffect(() => {
+    // A running sync may be stalled on the previous connection, so a due one follows it.
+    if (!isInForeground || isSyncing) return undefined;
+    if (isSyncDueRef.current) {
+      isSyncDueRef.current = false;
+      sync();
+      return undefined;
+    }
+    // Polling covers a socket that is blocked, or that has died without closing.
+    const timer = setTimeout(sync, applyJitter(hasFailed ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS));
+    return () => clearTimeout(timer);
+  }, [hasFailed, isInForeground, isOnline, isSyncing, sync]);
 }

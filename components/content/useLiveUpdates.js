@@ -11,7 +11,6 @@ import { useSync } from './useSync';
 
 /** Spreads the downloads of every phone in the venue over this interval. */
 const MAX_DOWNLOAD_DELAY_MS = 30 * SECOND_MS;
-const DOWNLOAD_ATTEMPT_COUNT = 3;
 
 /** Listens for publishes while the app is in the foreground, and syncs after a random delay. */
 export function useLiveUpdates() {
@@ -21,31 +20,26 @@ export function useLiveUpdates() {
   const isInForeground = useSelector(selectIsInForeground);
   const isSyncing = useSelector(selectIsSyncing);
   const cachedVersion = useSelector(selectContentVersion);
-  const [announcement, setAnnouncement] = useState({ version: 0, attemptCount: 0 });
+  const [announcedVersion, setAnnouncedVersion] = useState(0);
 
   const isListening = isOnline && isInForeground;
-  const isDownloadDue =
-    isListening &&
-    !isSyncing &&
-    announcement.version > cachedVersion &&
-    announcement.attemptCount < DOWNLOAD_ATTEMPT_COUNT;
+  const isDownloadDue = isListening && !isSyncing && announcedVersion > cachedVersion;
 
   useEffect(() => {
     if (!isListening) return undefined;
     return subscribeToContentUpdates({
       apiUrl,
       openSocket: network.openSocket,
-      onVersion: (version) => setAnnouncement({ version, attemptCount: 0 }),
+      onVersion: setAnnouncedVersion,
     });
   }, [apiUrl, isListening, network]);
 
-  const { attemptCount } = announcement;
   useEffect(() => {
     if (!isDownloadDue) return undefined;
     const timer = setTimeout(() => {
-      setAnnouncement((current) => ({ ...current, attemptCount: attemptCount + 1 }));
+      setAnnouncedVersion(0);
       sync();
     }, Math.random() * MAX_DOWNLOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [attemptCount, isDownloadDue, sync]);
+  }, [isDownloadDue, sync]);
 }

@@ -6,6 +6,7 @@ import { advanceTime, flushPendingWork, launchApp, press, setAppState } from '..
 import { launchWithStars } from '../../test/stars';
 import { createTestServer, stallUntilAborted } from '../../test/testServer';
 import { REQUEST_TIMEOUT_MS } from '../../util/api/apiClient';
+import { MINUTE_MS } from '../../util/time/durations';
 
 const path = 'agenda';
 const UNAVAILABLE = 'Agenda unavailable — connect once to download';
@@ -158,6 +159,37 @@ describe('with a cache', () => {
     expect(screen.getByRole('checkbox', { name: 'Star Midface anatomy' })).toBeChecked();
     expect(screen.getByText("Couldn't update content")).toBeOnTheScreen();
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+  });
+
+  test('a publish arrives within six minutes without any socket message', async () => {
+    const { server } = await launchApp({ path });
+    server.content = retitledContent;
+
+    await advanceTime(6 * MINUTE_MS);
+
+    expect(screen.getByText('Midface layers')).toBeOnTheScreen();
+  });
+
+  test('a failed sync is repeated within a minute', async () => {
+    const { server, publish } = await launchApp({ path });
+    server.mock.onGet('/content').reply(503);
+    await publish(retitledContent);
+    server.mock.onGet('/content').reply(200, retitledContent);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText('Midface layers')).toBeOnTheScreen();
+  });
+
+  test('a reconnect that the phone did not report is found on return to the foreground', async () => {
+    const { server, services, publish } = await launchApp({ path });
+    await services.network.setIsOnline(false);
+    server.isReachable = () => true;
+
+    await publish(retitledContent);
+
+    expect(screen.getByText('Midface layers')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen();
   });
 
   test('the banner goes after the next successful sync', async () => {

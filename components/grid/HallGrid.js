@@ -33,16 +33,16 @@ export default function HallGrid({ halls, sessions }) {
   );
   const isNowInGrid = scale.startMs <= nowMs && nowMs <= scale.endMs;
 
-  const [initialTop] = useState(
+  const [initialScrollY] = useState(
     isNowInGrid ? Math.max(0, scale.getOffset(nowMs) - SPACE_ABOVE_NOW) : 0,
   );
-  const [top, setTop] = useState(roundOffset(initialTop));
-  const [left, setLeft] = useState(0);
+  const [scrollY, setScrollY] = useState(roundOffset(initialScrollY));
+  const [scrollX, setScrollX] = useState(0);
   const renderedArea = {
-    top: top - RENDER_MARGIN - window.height / 4,
-    bottom: top + window.height + RENDER_MARGIN,
-    left: left - RENDER_MARGIN,
-    right: left + window.width + RENDER_MARGIN,
+    top: scrollY - RENDER_MARGIN - window.height / 4,
+    bottom: scrollY + window.height + RENDER_MARGIN,
+    left: scrollX - RENDER_MARGIN,
+    right: scrollX + window.width + RENDER_MARGIN,
   };
 
   const verticalRef = useRef(null);
@@ -50,13 +50,13 @@ export default function HallGrid({ halls, sessions }) {
   const horizontalOffset = useSharedValue(0);
   const handleHorizontalScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     horizontalOffset.set(contentOffset.x);
-    scheduleOnRN(setLeft, roundOffset(contentOffset.x));
+    scheduleOnRN(setScrollX, roundOffset(contentOffset.x));
   });
 
-  function scrollToInitialTop() {
+  function applyInitialScroll() {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    verticalRef.current.scrollTo({ y: initialTop, animated: false });
+    verticalRef.current.scrollTo({ y: initialScrollY, animated: false });
   }
 
   return (
@@ -65,8 +65,8 @@ export default function HallGrid({ halls, sessions }) {
       <ScrollView
         ref={verticalRef}
         refreshControl={<SyncRefreshControl />}
-        onContentSizeChange={scrollToInitialTop}
-        onScroll={({ nativeEvent }) => setTop(roundOffset(nativeEvent.contentOffset.y))}
+        onContentSizeChange={applyInitialScroll}
+        onScroll={({ nativeEvent }) => setScrollY(roundOffset(nativeEvent.contentOffset.y))}
         scrollEventThrottle={16}
         contentContainerStyle={styles.verticalContent}
       >

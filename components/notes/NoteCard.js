@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import { useToast } from '../../context/ToastContext';
@@ -22,21 +22,27 @@ export default function NoteCard({ note }) {
   const { showToast } = useToast();
   const zoneLabel = useSelector(selectZoneLabel);
 
+  // A removed session has no screen to open.
+  const Body = note.isSessionRemoved ? View : Touchable;
+
+  const openSession = () => navigation.navigate('Session', { id: note.sessionId });
+
   function deleteNote() {
     const storedNote = selectNote(store.getState(), note.sessionId);
     store.dispatch(putNote({ ...storedNote, text: '' }));
     showToast('Note deleted', {
       label: 'Undo',
-      onPress: () => store.dispatch(putNote(storedNote)),
+      onPress: () => {
+        const newerText = selectNote(store.getState(), note.sessionId)?.text;
+        const text = newerText ? `${storedNote.text}\n${newerText}` : storedNote.text;
+        store.dispatch(putNote({ ...storedNote, text }));
+      },
     });
   }
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('Session', { id: note.sessionId })}
-        style={styles.link}
-      >
+      <Body onPress={note.isSessionRemoved ? undefined : openSession} style={styles.body}>
         <Text variant="caption" color="textMuted" isTabular style={styles.besideButton}>
           {`${formatDateTime(note.startsAt)} ${zoneLabel}`}
         </Text>
@@ -48,8 +54,10 @@ export default function NoteCard({ note }) {
             <Tag label="No longer in the programme" icon={CalendarX} />
           </WrapRow>
         )}
-        <Text style={styles.text}>{note.text.trim()}</Text>
-      </Touchable>
+        <Text selectable={note.isSessionRemoved} style={styles.text}>
+          {note.text.trim()}
+        </Text>
+      </Body>
       <IconButton
         icon={Trash}
         size={20}
@@ -64,7 +72,7 @@ export default function NoteCard({ note }) {
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.gap },
-  link: { gap: 3, paddingHorizontal: 14, paddingVertical: 12 },
+  body: { gap: 3, paddingHorizontal: 14, paddingVertical: 12 },
   besideButton: { marginRight: 28 },
   text: { marginTop: 4 },
   deleteButton: { position: 'absolute', top: 0, right: 0 },

@@ -4,19 +4,21 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToast } from '../../context/ToastContext';
-import { useBottomInset, useContentPadding, useTabBarHeight } from './layout';
+import { useBottomInset, useContentPadding, useKeyboardHeight, useTabBarHeight } from './layout';
 import { HEADER_HEIGHT } from './ScreenHeader';
 import { SPACING } from './theme';
 
 /**
  * The frame of every screen. `header` and `footer` stay fixed above and below the children, the
- * content clears the keyboard, and toasts clear the footer and the tab bar.
+ * content clears the keyboard, and toasts clear the footer and the tab bar. The footer is hidden
+ * while the keyboard is open, which leaves a small screen room for the focused field.
  */
 export default function Screen({ header, footer, children }) {
   const paddingHorizontal = useContentPadding();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const tabBarHeight = useTabBarHeight();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const [footerHeight, setFooterHeight] = useState(0);
   const { setBottomOffset } = useToast();
 
@@ -31,7 +33,7 @@ export default function Screen({ header, footer, children }) {
     >
       {header ? <View style={[styles.header, { paddingHorizontal }]}>{header}</View> : null}
       <View style={styles.fill}>{children}</View>
-      {footer ? (
+      {footer && !isKeyboardOpen ? (
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingHorizontal, paddingBottom: bottomInset + 8 }]}

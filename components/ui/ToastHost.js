@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useToast, useToastState } from '../../context/ToastContext';
-import { useContentPadding } from './layout';
+import { useContentPadding, useKeyboardHeight } from './layout';
 import { RADIUS } from './theme';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -13,6 +13,7 @@ export default function ToastHost() {
   const { toast, bottomOffset } = useToastState();
   const { hideToast } = useToast();
   const paddingHorizontal = useContentPadding();
+  const bottom = Math.max(bottomOffset, useKeyboardHeight());
 
   // The Snackbar's live region announces on Android only.
   useEffect(() => {
@@ -28,7 +29,7 @@ export default function ToastHost() {
       duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       elevation={0}
       onDismiss={() => hideToast(toast.id)}
-      wrapperStyle={{ bottom: bottomOffset, paddingBottom: 0, paddingHorizontal }}
+      wrapperStyle={{ bottom, paddingBottom: 0, paddingHorizontal }}
       style={styles.snackbar}
     >
       {toast.message}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useContext, useEffect, useState } from 'react';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from './theme';
@@ -28,4 +28,21 @@ export function useTabBarHeight() {
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
   return useTabBarHeight() > 0 ? 0 : bottom;
+}
+
+/** Returns the distance from the bottom of the window to the top of the keyboard, or 0. */
+export function useKeyboardHeight() {
+  const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  // Android reports the height without the navigation bar under the keyboard.
+  return height > 0 && Platform.OS === 'android' ? height + bottom : height;
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import AgendaList from '../../components/agenda/AgendaList';
 import HallFilter from '../../components/agenda/HallFilter';
+import { useAgendaDay } from '../../components/agenda/useAgendaDay';
 import LastUpdatedBanner from '../../components/content/LastUpdatedBanner';
 import SyncRefreshControl from '../../components/content/SyncRefreshControl';
 import HallGrid from '../../components/grid/HallGrid';
@@ -11,23 +12,14 @@ import Screen from '../../components/ui/Screen';
 import ScrollArea from '../../components/ui/ScrollArea';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import StatusView from '../../components/ui/StatusView';
-import { useNow } from '../../context/NowContext';
 import { selectProgramme } from '../../util/state/contentSlice';
 import { selectAgendaView } from '../../util/state/settingsSlice';
-import { EVENT_DAYS, formatDayLabel, getCurrentDay } from '../../util/time/eventDays';
-
-/** A choice lasts until the date changes, so an app left open overnight shows the new day. */
-function useSelectedDay(event) {
-  const currentDay = getCurrentDay(event, useNow());
-  const [choice, setChoice] = useState(null);
-  const day = choice?.madeOnDay === currentDay ? choice.day : (currentDay ?? 1);
-  return [day, (newDay) => setChoice({ day: newDay, madeOnDay: currentDay })];
-}
+import { EVENT_DAYS, formatDayLabel } from '../../util/time/eventDays';
 
 export default function AgendaScreen() {
   const { event, halls, sessions } = useSelector(selectProgramme);
   const isGrid = useSelector(selectAgendaView) === 'grid';
-  const [day, setDay] = useSelectedDay(event);
+  const { day, setDay, resetCount } = useAgendaDay(event);
   const [hallId, setHallId] = useState(null);
   const hall = halls.find(({ id }) => id === hallId);
   const daySessions = useMemo(
@@ -47,12 +39,13 @@ export default function AgendaScreen() {
         </ScrollArea>
       );
     }
-    if (isGrid) return <HallGrid key={day} halls={halls} sessions={daySessions} />;
+    if (isGrid)
+      return <HallGrid key={`${day} ${resetCount}`} halls={halls} sessions={daySessions} />;
     return (
       <>
         <HallFilter halls={halls} selectedHallId={hall?.id ?? null} onChange={setHallId} />
         <AgendaList
-          key={`${day} ${hall?.id}`}
+          key={`${day} ${resetCount} ${hall?.id}`}
           day={day}
           sessions={daySessions}
           hall={hall}

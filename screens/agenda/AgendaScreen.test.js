@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createContent, getEventTime, SESSIONS } from '../../test/content';
 import { advanceTime, launchApp, press, setAppState } from '../../test/launchApp';
 import { createTestServer } from '../../test/testServer';
-import { DAY_MS } from '../../util/time/durations';
+import { DAY_MS, MINUTE_MS } from '../../util/time/durations';
 
 const path = 'agenda';
 
@@ -107,4 +107,24 @@ test('the hall grid marks a starred session', async () => {
   await press('button', 'Show hall grid');
 
   expect(screen.getByRole('button', { name: /^Lip rejuvenation.*starred$/ })).toBeOnTheScreen();
+});
+
+test('pressing the open Agenda tab returns to today', async () => {
+  await launchApp({ path });
+  await press('radio', 'Day 2 · Sat 5 Dec');
+
+  fireEvent.press(screen.getByLabelText('Agenda'));
+
+  expect(screen.getByRole('radio', { name: 'Day 1 · Fri 4 Dec' })).toBeChecked();
+});
+
+test('a short absence keeps the chosen day', async () => {
+  await launchApp({ path });
+  await press('radio', 'Day 2 · Sat 5 Dec');
+
+  await setAppState('background');
+  await advanceTime(5 * MINUTE_MS);
+  await setAppState('active');
+
+  expect(screen.getByRole('radio', { name: 'Day 2 · Sat 5 Dec' })).toBeChecked();
 });

@@ -36,13 +36,13 @@ function SessionDetails({ session }) {
   const isEditingNoteRef = useRef(false);
 
   // The note is last, so the end of the content keeps it above the keyboard as either one grows.
-  function revealNote() {
+  function scrollToNote() {
     if (isEditingNoteRef.current) scrollRef.current.scrollToEnd();
   }
 
   return (
     <Screen footer={<StarToggle session={session} />}>
-      <ScrollArea ref={scrollRef} onLayout={revealNote} onContentSizeChange={revealNote}>
+      <ScrollArea ref={scrollRef} onLayout={scrollToNote} onContentSizeChange={scrollToNote}>
         <SessionSummary session={session} />
         {session.description ? <Text selectable>{session.description}</Text> : null}
         {session.speakers.length > 0 && (

@@ -78,7 +78,7 @@ const ITEM_SCHEMAS = {
 };
 
 /** Checks the event, the venue and that each list exists, without visiting the lists' items. */
-export const contentOutlineSchema = object({
+export const shallowContentSchema = object({
   event: object({
     name: requiredText,
     startDate: date,
@@ -116,7 +116,7 @@ function validateReferences({ halls, sessions, speakers }) {
 
 /** Rejects with a ValidationError. Yields between chunks so that the interface stays responsive. */
 export async function validateContent(content) {
-  contentOutlineSchema.validateSync(content);
+  shallowContentSchema.validateSync(content);
   for (const [listName, itemSchema] of Object.entries(ITEM_SCHEMAS)) {
     const chunkSchema = array(itemSchema.required()).strict();
     for (let index = 0; index < content[listName].length; index += CHUNK_SIZE) {

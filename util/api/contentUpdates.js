@@ -1,14 +1,14 @@
-import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import { applyJitter, MINUTE_MS, SECOND_MS } from '../time/durations';
 import { resolveUrl } from './apiClient';
 import { contentVersionSchema } from './contentSchema';
 
 const FIRST_RECONNECT_DELAY_MS = 2 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = MINUTE_MS;
 
-/** Returns an exponential backoff with jitter: between half of the step's delay and all of it. */
-export function getReconnectDelayMs(failureCount) {
-  const delayMs = Math.min(FIRST_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
+function getReconnectDelayMs(failureCount) {
+  return applyJitter(
+    Math.min(FIRST_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS),
+  );
 }
 
 function parseContentVersion(message) {

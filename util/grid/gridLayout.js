@@ -24,13 +24,13 @@ export function createGridLayout({ halls, sessions, availableWidth, fontScale })
     })
     .filter(({ placements }) => placements.length > 0);
   const minTotalWidth = usedHalls.reduce((sum, { minWidth }) => sum + minWidth, 0);
-  const stretch = Math.max(1, availableWidth / minTotalWidth);
+  const widthScaleFactor = Math.max(1, availableWidth / minTotalWidth);
 
   const columns = [];
   const blocks = [];
   let columnLeft = 0;
   for (const { hall, placements, minWidth } of usedHalls) {
-    const columnWidth = minWidth * stretch;
+    const columnWidth = minWidth * widthScaleFactor;
     columns.push({ hall, width: columnWidth });
     for (const { session, laneIndex, laneCount } of placements) {
       const top = scale.getOffset(session.startMs);

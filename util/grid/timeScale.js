@@ -13,14 +13,20 @@ function getHourStartMs(session) {
  */
 export function createTimeScale(sessions, { hourHeight, minSessionHeight }) {
   const startMs = getHourStartMs(sessions[0]);
-  const hourCount = Math.ceil((Math.max(...sessions.map((s) => s.endMs)) - startMs) / HOUR_MS);
+  const hourCount = Math.ceil(
+    (Math.max(...sessions.map((session) => session.endMs)) - startMs) / HOUR_MS,
+  );
   const hours = Array.from({ length: hourCount + 1 }, (_, index) => startMs + index * HOUR_MS);
   const endMs = hours.at(-1);
 
   // Of the sessions that end together, the shortest needs the most stretch. It starts last.
   const latestStartByEnd = new Map(sessions.map((session) => [session.endMs, session.startMs]));
   const boundaries = [
-    ...new Set([startMs, endMs, ...sessions.flatMap((s) => [s.startMs, s.endMs])]),
+    ...new Set([
+      startMs,
+      endMs,
+      ...sessions.flatMap((session) => [session.startMs, session.endMs]),
+    ]),
   ].sort((left, right) => left - right);
 
   const offsets = new Map([[startMs, 0]]);

@@ -37,9 +37,6 @@ export const selectProgramme = createSelector(
 export const selectSession = (state, sessionId) =>
   selectProgramme(state)?.sessionsById.get(sessionId);
 
-export const selectSpeaker = (state, speakerId) =>
-  selectProgramme(state)?.speakersById.get(speakerId);
-
 export const selectFacultySearch = createSelector(selectContent, (content) =>
   createFacultySearch(content?.speakers ?? []),
 );

@@ -7,6 +7,7 @@ const deviceSlice = createSlice({
     isOnline: true,
     isInForeground: true,
     unreadableStorageKeys: [],
+    corruptStorageKeys: [],
     storageWriteFailureCount: 0,
   },
   reducers: {
@@ -15,6 +16,9 @@ const deviceSlice = createSlice({
     },
     setIsInForeground(state, { payload }) {
       state.isInForeground = payload;
+    },
+    recordCorruptStorageKey(state, { payload }) {
+      state.corruptStorageKeys.push(payload);
     },
     recordStorageWriteFailure(state) {
       state.storageWriteFailureCount += 1;
@@ -29,15 +33,22 @@ const deviceSlice = createSlice({
     selectIsOnline: (state) => state.isOnline,
     selectIsInForeground: (state) => state.isInForeground,
     selectUnreadableStorageKeys: (state) => state.unreadableStorageKeys,
+    selectCorruptStorageKeys: (state) => state.corruptStorageKeys,
     selectStorageWriteFailureCount: (state) => state.storageWriteFailureCount,
   },
 });
 
-export const { setIsOnline, setIsInForeground, recordStorageWriteFailure } = deviceSlice.actions;
+export const {
+  setIsOnline,
+  setIsInForeground,
+  recordCorruptStorageKey,
+  recordStorageWriteFailure,
+} = deviceSlice.actions;
 export const {
   selectIsOnline,
   selectIsInForeground,
   selectUnreadableStorageKeys,
+  selectCorruptStorageKeys,
   selectStorageWriteFailureCount,
 } = deviceSlice.selectors;
 export default deviceSlice.reducer;

@@ -1,12 +1,20 @@
 import { createMigrate, persistReducer } from 'redux-persist';
 
-import { contentOutlineSchema } from '../api/contentSchema';
-import { recordStorageWriteFailure, selectUnreadableStorageKeys } from './deviceSlice';
+import { shallowContentSchema } from '../api/contentSchema';
+import {
+  recordCorruptStorageKey,
+  recordStorageWriteFailure,
+  selectUnreadableStorageKeys,
+} from './deviceSlice';
 import { createSliceStorage } from './sliceStorage';
 
-function hasTexts(record, ...fieldNames) {
-  return fieldNames.every((fieldName) => typeof record[fieldName] === 'string');
+function hasStringFields(record, ...fieldNames) {
+  return fieldNames.every((fieldName) => typeof record?.[fieldName] === 'string');
 }
+
+const isStar = (star) =>
+  hasStringFields(star, 'sessionId') && hasStringFields(star.seenSchedule, 'startsAt', 'endsAt');
+const isNote = (note) => hasStringFields(note, 'sessionId', 'text', 'startsAt');
 
 /**
  * Each slice has its own storage key. To change a stored format, raise its `version`, add the
@@ -17,43 +25,42 @@ const STORED_SLICES = {
     version: 1,
     migrations: {},
     isCache: true,
-    isValid: ({ document }) => document === null || contentOutlineSchema.isValidSync(document),
+    isValid: ({ document }) => document === null || shallowContentSchema.isValidSync(document),
   },
   personal: {
     version: 1,
     migrations: {},
-    isCache: false,
-    isValid: ({ stars, notes }) =>
-      stars.every(
-        (star) => hasTexts(star, 'sessionId') && hasTexts(star.seenSchedule, 'startsAt', 'endsAt'),
-      ) && notes.every((note) => hasTexts(note, 'sessionId', 'text', 'startsAt')),
+    isValid: ({ stars, notes }) => stars.every(isStar) && notes.every(isNote),
+    recover: (state) => ({
+      ...state,
+      stars: state.stars.filter(isStar),
+      notes: state.notes.filter(isNote),
+    }),
   },
   settings: {
     version: 1,
     migrations: {},
-    isCache: false,
-    isValid: (settings) => hasTexts(settings, 'theme'),
+    isValid: (settings) => hasStringFields(settings, 'theme'),
   },
 };
 
 /** Returns a `reducer` whose state is stored under `key`, and its storage's `retryWrite`. */
 export function persistSlice(key, reducer, { storage, getStore }) {
-  const { version, migrations, isCache, isValid } = STORED_SLICES[key];
-
-  // After a failed read or migration the slice holds defaults, which must not replace the user's
-  // stored data. A cache can be downloaded again, so it may be replaced.
-  const isWritable = () =>
-    isCache || !selectUnreadableStorageKeys(getStore().getState()).includes(key);
+  const { version, migrations, isCache, isValid, recover } = STORED_SLICES[key];
 
   const sliceStorage = createSliceStorage({
     storage,
     isValid,
-    keepsDamagedCopy: !isCache,
-    isWritable,
+    recover,
+    onCorrupt: () => getStore().dispatch(recordCorruptStorageKey(key)),
+    // After a failed read or migration the slice holds defaults, which must not replace the user's
+    // stored data. A cache can be downloaded again, so it may be replaced.
+    isWritable: () => isCache || !selectUnreadableStorageKeys(getStore().getState()).includes(key),
   });
   const config = {
     key,
     version,
+    // `async` turns a migration that throws into a rejection, which redux-persist reports.
     migrate: async (state) => createMigrate(migrations)(state, version),
     storage: sliceStorage,
     serialize: false,

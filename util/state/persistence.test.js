@@ -121,7 +121,7 @@ test.each(['{"document":{"eve', '{"document":{"sessions":7}}', 'null'])(
 );
 
 test.each(['{"stars":[{"sess', '{"stars":[null],"notes":[]}'])(
-  'corrupt stars %s are copied aside, and new stars are kept',
+  'corrupt stars %s are backed up, and new stars are kept',
   async (corruptText) => {
     const storage = createFilledStorage();
     storage.values.set(STARS_KEY, corruptText);
@@ -130,10 +130,21 @@ test.each(['{"stars":[{"sess', '{"stars":[null],"notes":[]}'])(
     await press('checkbox', 'Star Lip rejuvenation');
     await restart();
 
-    expect(storage.values.get(`${STARS_KEY}:damaged`)).toBe(corruptText);
+    expect(storage.values.get(`${STARS_KEY}:corrupt`)).toBe(corruptText);
     expect(getStar('Lip rejuvenation')).toBeChecked();
   },
 );
+
+test('one corrupt star is reported and does not remove the others', async () => {
+  const storage = createFilledStorage();
+  const personal = storedState[STARS_KEY];
+  storage.values.set(STARS_KEY, JSON.stringify({ ...personal, stars: [{}, ...personal.stars] }));
+
+  await launchApp({ path, storage });
+
+  expect(getStar('Midface anatomy')).toBeChecked();
+  expect(screen.getByText("Some of your stars or notes couldn't be read")).toBeOnTheScreen();
+});
 
 test('a write that throws once is repeated', async () => {
   const { services, restart } = await launchApp({ path });

@@ -98,6 +98,6 @@ export function starSession(session) {
 export function acknowledgeScheduleChange(session) {
   return (dispatch, getState) => {
     const star = selectStar(getState(), session.id);
-    dispatch(putStar({ ...star, seenSchedule: getSchedule(session) }));
+    if (star) dispatch(putStar({ ...star, seenSchedule: getSchedule(session) }));
   };
 }

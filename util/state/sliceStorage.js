@@ -1,6 +1,20 @@
 import { shallowEqual } from 'react-redux';
 
+import { createTaskQueue } from '../account/taskQueue';
 import { retryStorageOperation } from './retry';
+
+/** Returns the result of `getValue`, or null when it throws. */
+function getOrNull(getValue) {
+  try {
+    return getValue();
+  } catch {
+    return null;
+  }
+}
+
+function getComparableFields({ _persist, ...fields }) {
+  return { ...fields, _version: _persist?.version };
+}
 
 /**
  * Returns the redux-persist storage engine for one slice. It stores one JSON text, because
@@ -8,61 +22,49 @@ import { retryStorageOperation } from './retry';
  *
  * @param {object} options
  * @param {import('../../context/ServicesContext').KeyValueStorage} options.storage
- * @param {(state: object) => boolean} options.isValid Returns false, or throws, for a damaged value.
- * @param {boolean} options.keepsDamagedCopy Copies a damaged value to `<key>:damaged` before the
- *   slice starts again from its defaults.
+ * @param {(state: object) => boolean} options.isValid Returns false, or throws, for a corrupt value.
+ * @param {(state: object) => object} [options.recover] Returns the valid part of a corrupt value.
+ *   When given, the corrupt text is also backed up under `<key>:corrupt`.
+ * @param {() => void} options.onCorrupt
  * @param {() => boolean} options.isWritable
  */
-export function createSliceStorage({ storage, isValid, keepsDamagedCopy, isWritable }) {
+export function createSliceStorage({ storage, isValid, recover, onCorrupt, isWritable }) {
+  // Writes run in order, so that a repeated one cannot overwrite a newer value.
+  const enqueueWrite = createTaskQueue();
   let storedFields = null;
-  let lastWrite = Promise.resolve();
-  let runLastWrite = null;
-
-  function parseState(text) {
-    try {
-      const state = JSON.parse(text);
-      return isValid(state) ? state : null;
-    } catch {
-      return null;
-    }
-  }
-
-  function getFields({ _persist, ...fields }) {
-    return { ...fields, _version: _persist?.version };
-  }
+  let lastWrite = null;
 
   async function getItem(key) {
     const text = await retryStorageOperation(() => storage.getItem(key));
     if (text === null) return null;
-    const state = parseState(text);
-    if (state) {
-      storedFields = getFields(state);
-    } else if (keepsDamagedCopy) {
-      await retryStorageOperation(() => storage.setItem(`${key}:damaged`, text));
+
+    const state = getOrNull(() => JSON.parse(text));
+    if (getOrNull(() => isValid(state))) {
+      storedFields = getComparableFields(state);
+      return state;
     }
-    return state;
+    onCorrupt();
+    if (!recover) return null;
+    await retryStorageOperation(() => storage.setItem(`${key}:corrupt`, text));
+    return getOrNull(() => recover(state));
   }
 
-  async function writeState(key, state) {
+  async function writeState({ key, state }) {
     // redux-persist writes every slice once after reading it, even when nothing has changed.
-    if (!isWritable() || shallowEqual(getFields(state), storedFields)) return;
+    if (!isWritable() || shallowEqual(getComparableFields(state), storedFields)) return;
     await retryStorageOperation(() => storage.setItem(key, JSON.stringify(state)));
-    storedFields = getFields(state);
+    storedFields = getComparableFields(state);
   }
 
   function setItem(key, state) {
-    // redux-persist mutates `state` later. Writes are queued so that a retry cannot overwrite a
-    // newer value.
-    const snapshot = { ...state };
-    runLastWrite = () => writeState(key, snapshot);
-    lastWrite = lastWrite.then(runLastWrite, runLastWrite);
-    return lastWrite;
+    // redux-persist mutates `state` later.
+    lastWrite = { key, state: { ...state } };
+    return enqueueWrite(() => writeState(lastWrite));
   }
 
   /** Repeats the last write if it failed. That failure was reported, so another one is not. */
   function retryWrite() {
-    lastWrite = lastWrite.catch(runLastWrite);
-    return lastWrite.catch(() => {});
+    if (lastWrite) enqueueWrite(() => writeState(lastWrite)).catch(() => {});
   }
 
   return { getItem, setItem, retryWrite };

@@ -4,14 +4,14 @@ import { getErrorCode } from '../api/apiClient';
 import { fetchContent, fetchContentVersion } from '../api/contentApi';
 import { SECOND_MS, sleep } from '../time/durations';
 import { clearContent, selectContentVersion, setContent } from './contentSlice';
-import { selectIsOnline } from './deviceSlice';
+import { selectIsOnline, setIsOnline } from './deviceSlice';
 import { setLastContentSync } from './settingsSlice';
 
-const DOWNLOAD_ATTEMPT_COUNT = 3;
+const MAX_DOWNLOAD_COUNT = 3;
 
 /** Server instances can be half a second apart, so a download may predate `announcedVersion`. */
 async function downloadContent(api, announcedVersion) {
-  for (let attempt = 1; attempt <= DOWNLOAD_ATTEMPT_COUNT; attempt += 1) {
+  for (let attempt = 1; attempt <= MAX_DOWNLOAD_COUNT; attempt += 1) {
     if (attempt > 1) await sleep(SECOND_MS);
     const content = await fetchContent(api);
     if (content.event.contentVersion >= announcedVersion) return content;
@@ -27,9 +27,10 @@ async function downloadContent(api, announcedVersion) {
 export const syncContent = createAsyncThunk(
   'sync/syncContent',
   async (_, { dispatch, getState, extra: { api, services } }) => {
-    if (!selectIsOnline(getState())) return 'offline';
     try {
       const serverVersion = await fetchContentVersion(api);
+      // iOS reports no network change that happens in the background, so a reply overrules it.
+      dispatch(setIsOnline(true));
       if (serverVersion > selectContentVersion(getState())) {
         dispatch(setContent(await downloadContent(api, serverVersion)));
       }

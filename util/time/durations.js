@@ -7,6 +7,11 @@ export function sleep(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
+/** Returns a random duration between half of `durationMs` and all of it. */
+export function applyJitter(durationMs) {
+  return durationMs * (0.5 + Math.random() / 2);
+}
+
 /** Returns the whole minutes in `durationMs`, rounded up as a countdown shows them. */
 export function countMinutes(durationMs) {
   return Math.ceil(durationMs / MINUTE_MS);

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { acknowledgeScheduleChange, selectScheduleChange } from '../../util/state/personalSlice';
 
 /** Clears the session's "Updated" mark while its screen shows, and returns the change to show. */
-export function useScheduleChange(session) {
+export function useAcknowledgedScheduleChange(session) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const unseenChange = useSelector((state) => selectScheduleChange(state, session.id));
