@@ -90,6 +90,15 @@ test('a slow response neither blocks nor replaces the next scan', async ({ api, 
   await expect(getScanResult(consolePage)).toContainText(paymentPending.fullName);
 });
 
+test("a scan has the server's date on a computer whose clock is wrong", async ({ consolePage }) => {
+  await consolePage.clock.setSystemTime('2020-01-01T09:00:00Z');
+  await consolePage.reload();
+
+  await typeScan(consolePage, BADGE_CODE);
+
+  await expect(getScanResult(consolePage)).toContainText(ADMITTED_TEXT);
+});
+
 test('an unknown badge does not block the next scan', async ({ consolePage }) => {
   await typeScan(consolePage, 'https://example.org/menu');
   await expect(getScanResult(consolePage)).toContainText('Unknown badge');

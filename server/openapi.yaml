@@ -339,7 +339,6 @@ paths:
               schema: { $ref: '#/components/schemas/RegistrationImportReport' }
         '400': { $ref: '#/components/responses/Malformed' }
         '401': { $ref: '#/components/responses/Unauthorized' }
-        '409': { $ref: '#/components/responses/BadgeCodeConflict' }
         '413': { $ref: '#/components/responses/TooLarge' }
         '415': { $ref: '#/components/responses/UnsupportedEncoding' }
         '422': { $ref: '#/components/responses/Invalid' }
@@ -390,7 +389,7 @@ paths:
     delete:
       operationId: deleteRegistration
       tags: [Organiser]
-      summary: Erase a registration and its scans
+      summary: Erase a registration, and with a person's last one their scans
       security: [{ adminKey: [] }]
       responses:
         '204': { description: The registration is erased. }
@@ -914,7 +913,8 @@ components:
       properties:
         fullName: { type: string }
         email: { type: string }
-        category: { type: string, description: 'If absent, the stored category is kept or is Attendee.' }
+        category:
+          { type: string, description: 'If absent, the stored category is kept or is Attendee.' }
         products: { type: array, items: { $ref: '#/components/schemas/ProductKind' } }
         status: { $ref: '#/components/schemas/RegistrationStatus' }
         badgeCode:

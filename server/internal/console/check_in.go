@@ -73,7 +73,7 @@ func (h *console) getDeskActivity(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	response := fiber.Map{csrfFieldName: deriveCSRFToken(getSignIn(c).token)}
+	response := fiber.Map{csrfFieldName: deriveCSRFToken(getSignIn(c).token), "serverTimeMs": activity.ServerTime.UnixMilli()}
 	return sendDeskFragments(c, response, activity, "headingHtml", "recentScansHtml")
 }
 

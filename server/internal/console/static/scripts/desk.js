@@ -17,7 +17,8 @@ const input = document.getElementById('scan-input');
 const matches = document.getElementById('matches');
 const result = document.getElementById('result');
 
-const clockOffsetMs = Number(form.dataset.serverTime) - Date.now();
+// Scans are timed by the server's clock, because this computer's may be wrong.
+let clockOffsetMs = Number(form.dataset.serverTime) - Date.now();
 const getTextSuffix = trackTextSuffix(input);
 const { clearSearch } = enableSearch(input, matches);
 
@@ -114,6 +115,7 @@ async function refreshActivity() {
   const requestNumber = ++activityRequestCount;
   const response = await sendDeskRequest('/check-in/activity').catch(() => null);
   if (!response || requestNumber !== activityRequestCount) return;
+  clockOffsetMs = response.serverTimeMs - Date.now();
   document.getElementById('desk-heading').innerHTML = response.headingHtml;
   document.getElementById('recent-scans').innerHTML = response.recentScansHtml;
 }

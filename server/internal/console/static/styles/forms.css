@@ -196,6 +196,7 @@ select,
   .field-row > .field:not(:has([type='time'])) {
     grid-column: 1 / -1;
   }
+  .choice,
   .page-heading .actions,
   .page-heading .actions > *,
   .dialog .actions > :not(.plain) {

@@ -204,9 +204,12 @@ main {
 
 @media print {
   .masthead,
-  .actions,
-  .back-link {
+  main .actions,
+  main .back-link {
     display: none;
+  }
+  :root {
+    color-scheme: light;
   }
   body {
     background: none;
