@@ -1,5 +1,6 @@
 -- +goose Up
--- Append-only. A row is deleted only with its registration.
+-- Append-only, except when a registration is deleted: its rows move to another registration of the same person, or
+-- are deleted with the last one.
 CREATE TABLE scans (
     sequence        bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     scan_id         text NOT NULL UNIQUE,

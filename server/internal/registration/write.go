@@ -75,20 +75,6 @@ func (s *Service) Correct(ctx context.Context, registrationID string, fields Fie
 	})
 }
 
-// Delete erases a registration and its scans, or returns ErrNotFound.
-func (s *Service) Delete(ctx context.Context, registrationID string) error {
-	if !IsPlainText(registrationID) {
-		return ErrNotFound
-	}
-	return s.runWriteTransaction(ctx, func(tx *gorm.DB) error {
-		result := tx.Where("registration_id = ?", registrationID).Delete(&row{})
-		if result.Error == nil && result.RowsAffected == 0 {
-			return ErrNotFound
-		}
-		return result.Error
-	})
-}
-
 // applyRecord returns the row that results when a Put or Import brings record. stored is nil for a new registration.
 func (s *Service) applyRecord(stored *row, record Record) *row {
 	if stored == nil {
