@@ -21,12 +21,6 @@ func (e *importEntry) getFinalRow() *row {
 	return cmp.Or(e.next, e.stored)
 }
 
-// keepsBadgeCode reports whether the import leaves the entry's badge code with the same person.
-func (e *importEntry) keepsBadgeCode() bool {
-	final := e.getFinalRow()
-	return e.stored != nil && final.BadgeCode == e.stored.BadgeCode && final.PersonKey == e.stored.PersonKey
-}
-
 // importPlan is the result of an import, computed in memory.
 type importPlan struct {
 	list List
@@ -74,8 +68,8 @@ func (p *importPlan) addErrors(rowNumber int, details ...apperror.Detail) {
 	}
 }
 
-// rejectBadgeCodeConflicts rejects records until each badge code belongs to one person. It checks the final state, so
-// a list may exchange two codes. A rejected record reverts to its stored code, which is then checked again.
+// rejectBadgeCodeConflicts rejects each record that receives a badge code of another person. It checks the final
+// state, so a list may exchange two codes. A rejected record reverts to its stored code, which is then checked again.
 func (p *importPlan) rejectBadgeCodeConflicts() {
 	var pendingCodes []string
 	holdersByCode := make(map[string][]*importEntry, len(p.entries))
@@ -94,26 +88,38 @@ func (p *importPlan) rejectBadgeCodeConflicts() {
 		code := pendingCodes[0]
 		pendingCodes = pendingCodes[1:]
 		holders := holdersByCode[code]
-		// The person who already has the code keeps it. A code that nobody keeps goes to the oldest registration.
-		owner := holders[max(0, slices.IndexFunc(holders, (*importEntry).keepsBadgeCode))].getFinalRow()
+		owners := listBadgeCodeOwners(holders)
 		holdersByCode[code] = nil
 
-		var rejected []*importEntry
 		for _, holder := range holders {
-			if holder.next == nil || holder.next.PersonKey == owner.PersonKey {
+			final := holder.getFinalRow()
+			ownerIndex := slices.IndexFunc(owners, func(owner *row) bool { return owner.PersonKey != final.PersonKey })
+			if ownerIndex < 0 || keepsBadgeCode(holder.stored, final) {
 				holdersByCode[code] = append(holdersByCode[code], holder)
-			} else {
-				rejected = append(rejected, holder)
+				continue
 			}
-		}
-		for _, holder := range rejected {
-			p.addErrors(holder.record.Row, describeBadgeCodeConflict(owner))
+			p.addErrors(holder.record.Row, describeBadgeCodeConflict(owners[ownerIndex]))
 			holder.next = nil
 			if holder.stored != nil {
 				addHolder(holder)
 			}
 		}
 	}
+}
+
+// listBadgeCodeOwners returns the rows of the holders that keep their code, without consecutive rows of one person.
+// If no holder keeps the code, it returns the row of the first.
+func listBadgeCodeOwners(holders []*importEntry) []*row {
+	var owners []*row
+	for _, holder := range holders {
+		if final := holder.getFinalRow(); keepsBadgeCode(holder.stored, final) {
+			owners = append(owners, final)
+		}
+	}
+	if len(owners) == 0 {
+		return []*row{holders[0].getFinalRow()}
+	}
+	return slices.CompactFunc(owners, func(a, b *row) bool { return a.PersonKey == b.PersonKey })
 }
 
 // listModifiedRows returns the rows to store, oldest first.

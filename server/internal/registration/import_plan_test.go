@@ -10,7 +10,7 @@ import (
 	"congressagenda/internal/testsupport"
 )
 
-func TestNoSequenceOfImportsGivesBadgeCodeToTwoPeople(t *testing.T) {
+func TestNoImportAssignsBadgeCodeOfAnotherPerson(t *testing.T) {
 	service := &Service{}
 	testsupport.CheckProperty(t, func(t *rapid.T) {
 		var storedRows []*row
@@ -23,14 +23,20 @@ func TestNoSequenceOfImportsGivesBadgeCodeToTwoPeople(t *testing.T) {
 			plan := service.planImport(list, storedRows)
 
 			storedRows = nil
-			personKeysByCode := map[string]string{}
+			var rowsWithNewCode []*row
 			for _, entry := range plan.entries {
 				if final := entry.getFinalRow(); final != nil {
-					if personKey, exists := personKeysByCode[final.BadgeCode]; exists {
-						require.Equal(t, personKey, final.PersonKey, "badge code %s", final.BadgeCode)
-					}
-					personKeysByCode[final.BadgeCode] = final.PersonKey
 					storedRows = append(storedRows, final)
+					if entry.stored == nil || entry.stored.BadgeCode != final.BadgeCode {
+						rowsWithNewCode = append(rowsWithNewCode, final)
+					}
+				}
+			}
+			for _, assigned := range rowsWithNewCode {
+				for _, other := range storedRows {
+					if other.BadgeCode == assigned.BadgeCode {
+						require.Equal(t, other.PersonKey, assigned.PersonKey, "badge code %s", assigned.BadgeCode)
+					}
 				}
 			}
 		}

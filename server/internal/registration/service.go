@@ -76,6 +76,7 @@ func (s *Service) GetPersonByEmail(ctx context.Context, email string) (Person, e
 }
 
 // GetPersonByBadgeCode returns the person who has badgeCode on any of their registrations, or ErrNotFound.
+// If the registrations with badgeCode differ in name or email, the oldest one determines the person.
 func (s *Service) GetPersonByBadgeCode(ctx context.Context, badgeCode string) (Person, error) {
 	return s.getPerson(ctx, "badge_code", badgeCode)
 }

@@ -112,7 +112,7 @@ func (s *Service) save(
 		if err != nil {
 			return err
 		}
-		if err := checkBadgeCode(tx, next); err != nil {
+		if err := checkBadgeCode(tx, stored, next); err != nil {
 			return err
 		}
 		return upsertRows(tx, []*row{next})
@@ -123,11 +123,21 @@ func (s *Service) save(
 	return s.Get(ctx, record.RegistrationID)
 }
 
-// checkBadgeCode returns ErrBadgeCodeConflict if another person has the badge code of next.
-func checkBadgeCode(tx *gorm.DB, next *row) error {
+// keepsBadgeCode reports whether next has the badge code of stored, which is nil for a new registration. Such a write
+// never conflicts: the code's other holders were the same person when they received it, and their name or email is
+// updated one registration at a time.
+func keepsBadgeCode(stored, next *row) bool {
+	return stored != nil && stored.BadgeCode == next.BadgeCode
+}
+
+// checkBadgeCode returns ErrBadgeCodeConflict if next receives a badge code that another person has.
+func checkBadgeCode(tx *gorm.DB, stored, next *row) error {
+	if keepsBadgeCode(stored, next) {
+		return nil
+	}
 	var holders []*row
 	err := tx.Where("badge_code = ? AND registration_id <> ? AND person_key <> ?",
-		next.BadgeCode, next.RegistrationID, next.PersonKey).Limit(1).Find(&holders).Error
+		next.BadgeCode, next.RegistrationID, next.PersonKey).Order("sequence").Limit(1).Find(&holders).Error
 	if err != nil || len(holders) == 0 {
 		return err
 	}
