@@ -2,6 +2,7 @@ package content
 
 import (
 	"fmt"
+	"regexp"
 	"sync"
 	"time"
 	_ "time/tzdata" // The binary must not depend on the host's time zone database.
@@ -18,6 +19,10 @@ type Event struct {
 	ContentVersion int64  `json:"contentVersion" input:"derived"`
 }
 
+// timeZoneNamePattern matches the syntax of an IANA name. time.LoadLocation also accepts any path in the host's
+// zoneinfo directory, such as posix/Africa/Cairo, which phones reject.
+var timeZoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+
 // locationsByName caches time.LoadLocation, which reads and parses a file on each call.
 var locationsByName sync.Map
 
@@ -26,8 +31,8 @@ func (e Event) LoadLocation() (*time.Location, error) {
 	if cached, ok := locationsByName.Load(e.TimeZone); ok {
 		return cached.(*time.Location), nil
 	}
-	// time.LoadLocation accepts both, but neither is an IANA name.
-	if e.TimeZone == "" || e.TimeZone == "Local" {
+	// Local is the host's zone and Factory is a placeholder.
+	if !timeZoneNamePattern.MatchString(e.TimeZone) || e.TimeZone == "Local" || e.TimeZone == "Factory" {
 		return nil, fmt.Errorf("unknown time zone %q", e.TimeZone)
 	}
 	location, err := time.LoadLocation(e.TimeZone)
