@@ -50,13 +50,13 @@ func (a *api) restoreContentVersion(c *fiber.Ctx) error {
 }
 
 func parsePublishOptions(c *fiber.Ctx) (content.PublishOptions, error) {
-	isDryRun, err := parseBooleanQuery(c, "dryRun")
+	isDryRun, err := parseBooleanQuery(c, optionDryRun)
 	if err != nil {
 		return content.PublishOptions{}, err
 	}
 	options := content.PublishOptions{DryRun: isDryRun, PublishedBy: apiPublisher}
-	if hasQuery(c, "baseVersion") {
-		baseVersion, err := parseNonNegativeInteger("baseVersion", c.Query("baseVersion"))
+	if hasQuery(c, optionBaseVersion) {
+		baseVersion, err := parseNonNegativeInteger(optionBaseVersion, c.Query(optionBaseVersion))
 		if err != nil {
 			return content.PublishOptions{}, err
 		}

@@ -35,11 +35,11 @@ func (a *api) exportContent(c *fiber.Ctx) error {
 }
 
 func (a *api) importRegistrations(c *fiber.Ctx) error {
-	isDryRun, err := parseBooleanQuery(c, "dryRun")
+	isDryRun, err := parseBooleanQuery(c, optionDryRun)
 	if err != nil {
 		return err
 	}
-	skipsInvalidRows, err := parseBooleanQuery(c, "skipInvalidRows")
+	skipsInvalidRows, err := parseBooleanQuery(c, optionSkipInvalidRows)
 	if err != nil {
 		return err
 	}
