@@ -191,3 +191,31 @@ func TestImportKeepsRowOrderAcrossBatches(t *testing.T) {
 
 	assert.Equal(t, expectedIDs, listIDs(listRegistrations(t, service)))
 }
+
+func TestStaleImportKeepsPaymentAndEmailOfRegistrationAddedInConsole(t *testing.T) {
+	service := newService(t)
+	added, err := service.Add(t.Context(), "R-1", newNadiaFields())
+	require.NoError(t, err)
+	stale := newNadiaFields()
+	stale.Status, stale.Email = registration.StatusPendingPayment, ""
+
+	for range 2 {
+		importList(t, service, newList(stale), registration.ImportOptions{})
+
+		assert.Equal(t, []registration.Registration{added}, listRegistrations(t, service))
+	}
+}
+
+func TestNewSourceStatusAppliesToRegistrationAddedInConsole(t *testing.T) {
+	service := newService(t)
+	_, err := service.Add(t.Context(), "R-1", newNadiaFields())
+	require.NoError(t, err)
+
+	for _, status := range []registration.Status{registration.StatusPendingPayment, registration.StatusCancelled} {
+		source := newNadiaFields()
+		source.Status = status
+		importList(t, service, newList(source), registration.ImportOptions{})
+	}
+
+	assert.Equal(t, registration.StatusCancelled, listRegistrations(t, service)[0].Status)
+}

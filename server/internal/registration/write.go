@@ -46,7 +46,8 @@ func (s *Service) Put(ctx context.Context, registrationID string, fields Fields)
 	})
 }
 
-// Add stores a new registration from the console, with a generated ID if registrationID is blank.
+// Add stores a new registration from the console, with a generated ID if registrationID is blank. It is stored as
+// a correction of a pending order without an email, so a Put or Import that predates it reverts neither field.
 // It returns ErrInvalid, ErrAlreadyExists or ErrBadgeCodeConflict.
 func (s *Service) Add(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
 	if normalize.Trim(registrationID) == "" {
@@ -59,7 +60,9 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 				Path: string(FieldRegistrationID), Message: fmt.Sprintf("This is the registration ID of %s.", stored.FullName),
 			})
 		}
-		return s.applyRecord(nil, record), nil
+		added := s.applyRecord(nil, record)
+		added.SourceFields.Status, added.SourceFields.Email = StatusPendingPayment, ""
+		return added, nil
 	})
 }
 
