@@ -8,6 +8,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"congressagenda/internal/normalize"
 	"congressagenda/internal/registration"
 )
 
@@ -81,7 +82,19 @@ func (s *Service) decideScan(ctx context.Context, scan Scan) (decidedScan, error
 
 func (s *Service) getPerson(ctx context.Context, scan Scan) (registration.Person, error) {
 	if scan.BadgeCode != "" {
-		return s.registrations.GetPersonByBadgeCode(ctx, scan.BadgeCode)
+		return s.GetPersonByScannedCode(ctx, scan.BadgeCode)
 	}
 	return s.registrations.GetPersonByRegistrationID(ctx, scan.RegistrationID)
+}
+
+// GetPersonByScannedCode returns the person who has the badge code that a scanner typed, or registration.ErrNotFound.
+// Some Arabic keyboard layouts type Arabic-Indic digits, so an unknown code is looked up again with ASCII digits.
+func (s *Service) GetPersonByScannedCode(ctx context.Context, code string) (registration.Person, error) {
+	person, err := s.registrations.GetPersonByBadgeCode(ctx, code)
+	if errors.Is(err, registration.ErrNotFound) {
+		if asciiCode := normalize.Digits(code); asciiCode != code {
+			return s.registrations.GetPersonByBadgeCode(ctx, asciiCode)
+		}
+	}
+	return person, err
 }

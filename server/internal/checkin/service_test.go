@@ -93,6 +93,19 @@ func TestFirstScanAdmits(t *testing.T) {
 	assert.Equal(t, []string{"1 08:42+02:00"}, f.listAttendance())
 }
 
+func TestArabicIndicDigitsMatchExactCodeBeforeASCIICode(t *testing.T) {
+	f := newFixture(t)
+	f.putRegistration("R-2", "Mona", "0042", registration.StatusConfirmed, content.ProductKindCongress)
+	f.putRegistration("R-3", "Omar", "۰۰۴۲", registration.StatusConfirmed, content.ProductKindCongress)
+
+	for code, expectedName := range map[string]string{"٠٠٤٢": "Mona", "۰۰۴۲": "Omar"} {
+		answer := f.recordScan(checkin.Scan{BadgeCode: code})
+
+		require.Equal(t, checkin.ResultAdmitted, answer.Result, code)
+		assert.Equal(t, expectedName, answer.Attendee.FullName)
+	}
+}
+
 func TestSecondScanReportsFirstTime(t *testing.T) {
 	f := newFixture(t)
 	first := f.recordScan(checkin.Scan{BadgeCode: "NADIA"})
