@@ -63,8 +63,10 @@ func (c Config) validate() error {
 		checkSetting("BADGE_SECRET", secretRequirement, isLongSecret, c.BadgeSecret),
 		checkSetting("ADMIN_API_KEY", secretRequirement, isLongSecret, c.AdminAPIKey),
 		checkSetting("CHECK_IN_API_KEY", secretRequirement, isLongSecret, c.CheckInAPIKey),
-		checkSetting("CHECK_IN_API_KEY", "different from ADMIN_API_KEY",
-			func(key string) bool { return key != c.AdminAPIKey }, c.CheckInAPIKey),
+		checkSetting("ADMIN_API_KEY", "different from TOKEN_SECRET and BADGE_SECRET",
+			newExclusionCheck(c.TokenSecret, c.BadgeSecret), c.AdminAPIKey),
+		checkSetting("CHECK_IN_API_KEY", "different from TOKEN_SECRET, BADGE_SECRET and ADMIN_API_KEY",
+			newExclusionCheck(c.TokenSecret, c.BadgeSecret, c.AdminAPIKey), c.CheckInAPIKey),
 		checkSetting("LISTEN_ADDRESS", "a host and a port, such as 127.0.0.1:8080", isListenAddress, c.ListenAddress),
 		checkSetting("ORGANISER_EMAILS", emailsRequirement, normalize.IsValidEmail, c.OrganiserEmails...),
 		checkSetting("CHECK_IN_STAFF_EMAILS", emailsRequirement, normalize.IsValidEmail, c.CheckInStaffEmails...),
@@ -79,6 +81,11 @@ func checkSetting(name, requirement string, isValid func(string) bool, values ..
 		return fmt.Errorf("%s must be %s", name, requirement)
 	}
 	return nil
+}
+
+// newExclusionCheck returns a predicate that accepts every value except excludedValues.
+func newExclusionCheck(excludedValues ...string) func(string) bool {
+	return func(value string) bool { return !slices.Contains(excludedValues, value) }
 }
 
 func normalizeList(values []string, normalizeValue func(string) string) []string {

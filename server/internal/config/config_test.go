@@ -75,3 +75,14 @@ func TestMalformedSettingIsNamedWithoutItsValue(t *testing.T) {
 		})
 	}
 }
+
+func TestAPIKeyThatEqualsASecretIsRefused(t *testing.T) {
+	value := strings.Repeat("s", 32)
+	for _, keyName := range []string{"ADMIN_API_KEY", "CHECK_IN_API_KEY"} {
+		for _, secretName := range []string{"TOKEN_SECRET", "BADGE_SECRET"} {
+			_, err := loadWith(keyName+"="+value, secretName+"="+value)
+
+			assert.ErrorContains(t, err, keyName+" must be different from", secretName)
+		}
+	}
+}
