@@ -67,7 +67,7 @@ func New(dependencies Dependencies) *fiber.App {
 		ReadBufferSize:               readBufferSize,
 		WriteBufferSize:              writeBufferSize,
 	})
-	app.Server().HeaderReceived = getRequestLimits
+	app.Server().HeaderReceived = newHeaderHook(newBearerKey(a.AdminAPIKey))
 	// Without this, closing a WebSocket is a no-op that cannot interrupt a blocked read.
 	app.Server().KeepHijackedConns = true
 

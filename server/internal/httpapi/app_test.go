@@ -45,7 +45,7 @@ func TestBodyAboveTheLimitGetsAResponseAndNotAConnectionReset(t *testing.T) {
 	server := startServer(t)
 
 	for path, size := range map[string]int{"/auth/verify": 4<<10 + 1, "/admin/files": 11 << 20} {
-		server.send(request{method: http.MethodPost, path: path, body: make([]byte, size)}).
+		server.send(request{method: http.MethodPost, path: path, bearer: adminKey, body: make([]byte, size)}).
 			requireError(http.StatusRequestEntityTooLarge, "request_too_large")
 	}
 }

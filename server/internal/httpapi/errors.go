@@ -84,7 +84,10 @@ func (a *api) handleError(c *fiber.Ctx, err error) error {
 	if status == fiber.StatusUnauthorized {
 		c.Set(fiber.HeaderWWWAuthenticate, "Bearer")
 	}
-	if status == fiber.StatusRequestEntityTooLarge || status == fiber.StatusRequestHeaderFieldsTooLarge {
+	// skipRequestBody sets Connection: close on the request.
+	mayHaveUnreadInput := status == fiber.StatusRequestEntityTooLarge || status == fiber.StatusRequestHeaderFieldsTooLarge ||
+		(status == fiber.StatusUnauthorized && c.Request().Header.ConnectionClose())
+	if mayHaveUnreadInput {
 		c.Context().SetConnectionClose()
 		enableLingeringClose(c.Context().Conn())
 	}

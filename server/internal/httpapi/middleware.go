@@ -2,8 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"crypto/sha256"
-	"crypto/subtle"
 	"log/slog"
 	"regexp"
 	"runtime/debug"
@@ -76,19 +74,6 @@ func setRequestDeadline(c *fiber.Ctx) error {
 	defer cancel()
 	c.SetUserContext(ctx)
 	return c.Next()
-}
-
-// requireBearerKey compares hashes, so that the comparison time reveals neither the key nor its length.
-func requireBearerKey(key string) fiber.Handler {
-	expectedHash := sha256.Sum256([]byte(key))
-	return func(c *fiber.Ctx) error {
-		scheme, credentials, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
-		actualHash := sha256.Sum256([]byte(credentials))
-		if !strings.EqualFold(scheme, "Bearer") || subtle.ConstantTimeCompare(expectedHash[:], actualHash[:]) != 1 {
-			return errUnauthorized
-		}
-		return c.Next()
-	}
 }
 
 // logSuccess writes the access log line of a request that succeeds. handleError writes that of a failure.
