@@ -72,6 +72,17 @@ func TestMistypedRegistrationFieldIsNamed(t *testing.T) {
 	assert.Equal(t, "products", details[0].Path)
 }
 
+func TestEveryMistypedRegistrationFieldIsNamed(t *testing.T) {
+	details := startServer(t).sendRegistration("R-1", map[string]any{"badgeCode": 42, "products": "congress", "status": true}).
+		requireError(http.StatusUnprocessableEntity, "invalid_request")
+
+	var paths []string
+	for _, detail := range details {
+		paths = append(paths, detail.Path)
+	}
+	assert.Equal(t, []string{"badgeCode", "products", "status"}, paths)
+}
+
 func TestBadgeCodeOfAnotherPersonIsConflict(t *testing.T) {
 	server := startServer(t)
 	server.putRegistration("R-1", map[string]any{"badgeCode": "TAKEN"})
