@@ -35,12 +35,14 @@ var (
 		"The request could not be read.")
 )
 
+const requestTooLargeMessage = "The request is too large. The limit is 4 KB, or 10 MB for an upload or an /admin route."
+
 // fiberErrorsByStatus replaces the text of Fiber's own errors, which can quote the request.
 var fiberErrorsByStatus = map[int]*apperror.Error{
 	fiber.StatusNotFound:                    {Code: "not_found", Message: "There is nothing at this address."},
 	fiber.StatusMethodNotAllowed:            {Code: "method_not_allowed", Message: "This address does not take that method."},
 	fiber.StatusRequestTimeout:              {Code: "request_timeout", Message: "The request took too long to arrive."},
-	fiber.StatusRequestEntityTooLarge:       {Code: "request_too_large", Message: "The request is too large. An upload may be at most 10 MB."},
+	fiber.StatusRequestEntityTooLarge:       {Code: "request_too_large", Message: requestTooLargeMessage},
 	fiber.StatusUpgradeRequired:             {Code: "upgrade_required", Message: "This address takes only WebSocket connections."},
 	fiber.StatusRequestHeaderFieldsTooLarge: {Code: "headers_too_large", Message: "The request's headers are too large."},
 }

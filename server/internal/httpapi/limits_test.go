@@ -54,3 +54,9 @@ func TestSkippedBodyIsNotParsedAsARequest(t *testing.T) {
 
 	assert.Equal(t, 1, strings.Count(actual, "HTTP/1.1"), actual)
 }
+
+func TestOversizedSignInBodyIsToldItsLimit(t *testing.T) {
+	result := startServer(t).send(request{method: http.MethodPost, path: "/auth/verify", body: make([]byte, 5<<10)})
+
+	assert.Contains(t, string(result.requireStatus(http.StatusRequestEntityTooLarge).body), "The limit is 4 KB")
+}
