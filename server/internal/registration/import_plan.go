@@ -42,7 +42,8 @@ func (s *Service) planImport(list List, storedRows []*row) *importPlan {
 		record = normalizeRecord(record)
 		details := validate(record, requirements{needsProducts: list.HasProductsColumn})
 		entry := entriesByID[record.RegistrationID]
-		if entry != nil && entry.next != nil {
+		// The parser does not merge a row with an unknown product or status, so its repeated ID is not an error.
+		if len(details) == 0 && entry != nil && entry.next != nil {
 			details.addf(FieldRegistrationID, "Row %d has the same registration ID.", entry.record.Row)
 		}
 		if len(details) > 0 {

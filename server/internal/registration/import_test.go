@@ -219,3 +219,12 @@ func TestNewSourceStatusAppliesToRegistrationAddedInConsole(t *testing.T) {
 
 	assert.Equal(t, registration.StatusCancelled, listRegistrations(t, service)[0].Status)
 }
+
+func TestRepeatedRowWithUnknownProductHasOnlyThatError(t *testing.T) {
+	list := newList(newNadiaFields(), newNadiaFields())
+	list.Records[1].RegistrationID, list.Records[1].Products = "R-1", registration.Products{"Gala dinner"}
+
+	_, err := newService(t).Import(t.Context(), list, registration.ImportOptions{})
+
+	assert.Equal(t, []string{"Orders 3 Products"}, listLocations(getDetails(t, err)))
+}
