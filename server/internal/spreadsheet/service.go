@@ -3,7 +3,6 @@ package spreadsheet
 
 import (
 	"context"
-	"errors"
 
 	"congressagenda/internal/apperror"
 	"congressagenda/internal/content"
@@ -15,9 +14,6 @@ import (
 
 // ContentType is the media type of every export.
 const ContentType = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-
-// maxPublishAttemptCount limits the retries of an import that other publishes keep outdating.
-const maxPublishAttemptCount = 5
 
 // File is an uploaded workbook or CSV file. For a programme CSV, Sheet is one of programme.ListSheetNames.
 type File = table.File
@@ -61,28 +57,15 @@ func (s *Service) ImportProgramme(ctx context.Context, file File, options conten
 	return report, nil
 }
 
-// publishFile applies file again if another publish intervenes, unless options has a BaseVersion. The sheets that
-// file lacks therefore never revert.
+// publishFile publishes file as an edit of the latest version, so the sheets that file lacks never revert.
 func (s *Service) publishFile(ctx context.Context, file File, options content.PublishOptions) (programme.Draft, content.PublishReport, error) {
-	expectedVersion := options.BaseVersion
-	for range maxPublishAttemptCount {
-		published, err := s.content.LoadLatest(ctx)
-		if err != nil {
-			return programme.Draft{}, content.PublishReport{}, err
-		}
-		if expectedVersion != nil && *expectedVersion != published.Event.ContentVersion {
-			break
-		}
-		draft, err := programme.Import(file, published)
-		if err != nil {
-			return programme.Draft{}, content.PublishReport{}, err
-		}
-		options.BaseVersion = &published.Event.ContentVersion
-		if report, err := s.content.Publish(ctx, draft.Document, options); !errors.Is(err, content.ErrVersionConflict) {
-			return draft, report, err
-		}
-	}
-	return programme.Draft{}, content.PublishReport{}, content.ErrVersionConflict
+	var draft programme.Draft
+	report, err := s.content.PublishEdit(ctx, options, func(document *content.Document) (err error) {
+		draft, err = programme.Import(file, *document)
+		*document = draft.Document
+		return err
+	})
+	return draft, report, err
 }
 
 // ExportProgramme returns the latest version as a workbook, or the empty template before the first publish.
