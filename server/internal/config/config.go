@@ -5,7 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net"
-	"net/mail"
+	netmail "net/mail"
 	"net/url"
 	"slices"
 	"strconv"
@@ -15,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
 
+	"congressagenda/internal/mail"
 	"congressagenda/internal/normalize"
 )
 
@@ -57,7 +58,7 @@ func (c Config) validate() error {
 	return errors.Join(
 		checkSetting("DATABASE_URL", "a PostgreSQL connection URL", isDatabaseURL, c.DatabaseURL),
 		checkSetting("REDIS_URL", "a redis:// or rediss:// URL", isRedisURL, c.RedisURL),
-		checkSetting("SMTP_URL", "an smtp:// or smtps:// URL with a host", isSMTPURL, c.SMTPURL),
+		checkSetting("SMTP_URL", "an smtp:// or smtps:// URL with a host", mail.IsValidSMTPURL, c.SMTPURL),
 		checkSetting("MAIL_FROM", "an email address, with or without a display name", isMailbox, c.MailFrom),
 		checkSetting("TOKEN_SECRET", secretRequirement, isLongSecret, c.TokenSecret),
 		checkSetting("BADGE_SECRET", secretRequirement, isLongSecret, c.BadgeSecret),
@@ -108,13 +109,8 @@ func isRedisURL(value string) bool {
 	return err == nil
 }
 
-func isSMTPURL(value string) bool {
-	parsed, err := url.Parse(value)
-	return err == nil && (parsed.Scheme == "smtp" || parsed.Scheme == "smtps") && parsed.Hostname() != ""
-}
-
 func isMailbox(value string) bool {
-	_, err := mail.ParseAddress(value)
+	_, err := netmail.ParseAddress(value)
 	return err == nil
 }
 

@@ -27,6 +27,12 @@ type smtpEndpoint struct {
 	credentials *url.Userinfo
 }
 
+// IsValidSMTPURL reports whether smtpURL is an smtp:// or smtps:// URL with a host.
+func IsValidSMTPURL(smtpURL string) bool {
+	_, err := parseSMTPURL(smtpURL)
+	return err == nil
+}
+
 // parseSMTPURL reads smtps:// as implicit TLS. smtp:// requires STARTTLS, except to a loopback host.
 func parseSMTPURL(smtpURL string) (smtpEndpoint, error) {
 	parsed, err := url.Parse(smtpURL)

@@ -28,9 +28,25 @@ type List struct {
 	Warnings []apperror.Detail
 }
 
+// The standard column headers of a registration list.
+const (
+	ColumnRegistrationID = "Registration ID"
+	ColumnFullName       = "Full name"
+	ColumnEmail          = "Email"
+	ColumnCategory       = "Category"
+	ColumnProducts       = "Products"
+	ColumnStatus         = "Status"
+	ColumnBadgeCode      = "Badge code"
+)
+
 var standardColumnNames = map[Field]string{
-	FieldRegistrationID: "Registration ID", FieldFullName: "Full name", FieldEmail: "Email", FieldCategory: "Category",
-	FieldProducts: "Products", FieldStatus: "Status", FieldBadgeCode: "Badge code",
+	FieldRegistrationID: ColumnRegistrationID,
+	FieldFullName:       ColumnFullName,
+	FieldEmail:          ColumnEmail,
+	FieldCategory:       ColumnCategory,
+	FieldProducts:       ColumnProducts,
+	FieldStatus:         ColumnStatus,
+	FieldBadgeCode:      ColumnBadgeCode,
 }
 
 // locateDetail converts a detail whose Path is a Field into one that names a cell.

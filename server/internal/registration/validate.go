@@ -81,7 +81,7 @@ func validate(record Record, required requirements) fieldDetails {
 	if required.needsProducts && len(record.Products) == 0 {
 		details.addf(FieldProducts, "The products are missing. Give at least one.")
 	}
-	if index := slices.IndexFunc(record.Products, isUnknownProduct); index >= 0 {
+	if index := slices.IndexFunc(record.Products, IsUnknownProduct); index >= 0 {
 		details.addf(FieldProducts, "The product %.80q is not one of: congress, cadaveric_course, masterclass.",
 			record.Products[index])
 	}
@@ -94,6 +94,7 @@ func validate(record Record, required requirements) fieldDetails {
 	return details
 }
 
-func isUnknownProduct(kind content.ProductKind) bool {
+// IsUnknownProduct reports whether kind is not in content.ProductKinds.
+func IsUnknownProduct(kind content.ProductKind) bool {
 	return !slices.Contains(content.ProductKinds, kind)
 }

@@ -55,7 +55,7 @@ func Parse(file table.File, publishedProducts []content.Product) (registration.L
 }
 
 func hasKnownValues(record registration.Record) bool {
-	return slices.Contains(registration.Statuses, record.Status) && !slices.ContainsFunc(record.Products, isUnknownProduct)
+	return slices.Contains(registration.Statuses, record.Status) && !slices.ContainsFunc(record.Products, registration.IsUnknownProduct)
 }
 
 // mergeRecord adds the products of a repeated registration ID to its first record, or reports a conflict in row.

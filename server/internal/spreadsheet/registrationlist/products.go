@@ -3,7 +3,6 @@ package registrationlist
 import (
 	"fmt"
 	"regexp"
-	"slices"
 
 	"congressagenda/internal/content"
 	"congressagenda/internal/normalize"
@@ -90,8 +89,4 @@ func (parser *productParser) splitUnlessTitle(text string, pattern *regexp.Regex
 
 func getTitleKey(title string) string {
 	return cell.ToKeyword(normalize.SearchKey(title))
-}
-
-func isUnknownProduct(kind content.ProductKind) bool {
-	return !slices.Contains(content.ProductKinds, kind)
 }

@@ -3,6 +3,7 @@ package registrationlist
 import (
 	"slices"
 
+	"congressagenda/internal/registration"
 	"congressagenda/internal/spreadsheet/table"
 )
 
@@ -10,15 +11,15 @@ const sheetName = "Registrations"
 
 // The column headers.
 const (
-	columnID        = "Registration ID"
-	columnFullName  = "Full name"
+	columnID        = registration.ColumnRegistrationID
+	columnFullName  = registration.ColumnFullName
 	columnFirstName = "First name"
 	columnLastName  = "Last name"
-	columnEmail     = "Email"
-	columnCategory  = "Category"
-	columnProducts  = "Products"
-	columnStatus    = "Status"
-	columnBadgeCode = "Badge code"
+	columnEmail     = registration.ColumnEmail
+	columnCategory  = registration.ColumnCategory
+	columnProducts  = registration.ColumnProducts
+	columnStatus    = registration.ColumnStatus
+	columnBadgeCode = registration.ColumnBadgeCode
 
 	columnAttendeeEmail = "Attendee email"
 	columnPaymentStatus = "Payment status"
