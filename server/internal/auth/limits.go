@@ -33,7 +33,7 @@ func (l rateLimit) getDelay(eventTimes []time.Time, now time.Time) time.Duration
 	return max(0, eventTimes[l.maxCount-1].Add(l.window).Sub(now))
 }
 
-func checkRequestLimits(tx *gorm.DB, owner address, now time.Time) error {
+func checkRequestLimits(tx *gorm.DB, owner hashedEmail, now time.Time) error {
 	var requestTimes []time.Time
 	err := tx.Model(&codeRow{}).Where("email_hash = ? AND is_counted", owner.hash).
 		Order("id DESC").Limit(requestLimit.maxCount).Pluck("created_at", &requestTimes).Error
@@ -46,7 +46,7 @@ func checkRequestLimits(tx *gorm.DB, owner address, now time.Time) error {
 	return nil
 }
 
-func checkWrongAttemptLimit(tx *gorm.DB, owner address, now time.Time) error {
+func checkWrongAttemptLimit(tx *gorm.DB, owner hashedEmail, now time.Time) error {
 	var attemptTimes []time.Time
 	err := tx.Model(&wrongAttemptRow{}).Where("email_hash = ?", owner.hash).
 		Order("attempted_at DESC").Limit(wrongAttemptLimit.maxCount).Pluck("attempted_at", &attemptTimes).Error
@@ -66,14 +66,14 @@ func reserveUnknownAddressMail(tx *gorm.DB, now time.Time) (bool, error) {
 		return false, err
 	}
 	var mailCount int64
-	err := tx.Model(&codeRow{}).Where("is_capped AND created_at > ?", now.Add(-unknownAddressLimit.window)).
+	err := tx.Model(&codeRow{}).Where("counts_toward_mail_cap AND created_at > ?", now.Add(-unknownAddressLimit.window)).
 		Count(&mailCount).Error
 	return int(mailCount) < unknownAddressLimit.maxCount, err
 }
 
 // ResetLimits clears the request and wrong-attempt counts of email. Its valid codes stay valid.
 func (s *Service) ResetLimits(ctx context.Context, email string) error {
-	owner, err := s.parseAddress(email)
+	owner, err := s.parseEmail(email)
 	if err != nil {
 		return err
 	}

@@ -18,7 +18,7 @@ var errRedisDown = errors.New("connection refused")
 func (f fixture) insertUnknownAddressMails(mailCount int) {
 	f.t.Helper()
 	require.NoError(f.t, f.db.Exec(`INSERT INTO sign_in_codes
-		(email_hash, code_hash, created_at, wrong_attempt_count, is_consumed, is_counted, is_capped)
+		(email_hash, code_hash, created_at, wrong_attempt_count, is_consumed, is_counted, counts_toward_mail_cap)
 		SELECT '', '', ?, 0, false, true, true FROM generate_series(1, ?::int)`, f.clock.Now(), mailCount).Error)
 }
 

@@ -24,7 +24,7 @@ const (
 // RequestCode mails a new code to email. Its result does not depend on whether the address is registered.
 // It returns ErrInvalidEmail, ErrTooManyRequests or ErrMailUnavailable.
 func (s *Service) RequestCode(ctx context.Context, email string) error {
-	owner, err := s.parseAddress(email)
+	owner, err := s.parseEmail(email)
 	if err != nil {
 		return err
 	}
@@ -45,7 +45,7 @@ func (s *Service) RequestCode(ctx context.Context, email string) error {
 	}
 
 	// Redis is contacted after the commit, so that its outage cannot occupy the database connections of check-in.
-	if isKnown || stored.IsCapped {
+	if isKnown || stored.CountsTowardMailCap {
 		err = s.mailer.EnqueueCode(ctx, mail.CodeMessage{
 			Recipient: owner.email, Code: code, CreatedAt: stored.CreatedAt, Lifetime: codeLifetime,
 		})
@@ -67,14 +67,14 @@ func generateCode() (string, error) {
 	return fmt.Sprintf("%06d", number), nil
 }
 
-func (s *Service) storeCode(ctx context.Context, owner address, code string, isKnown bool) (codeRow, error) {
+func (s *Service) storeCode(ctx context.Context, owner hashedEmail, code string, isKnown bool) (codeRow, error) {
 	stored := codeRow{EmailHash: owner.hash, CodeHash: s.computeHash("code", owner.email, code), IsCounted: true}
 	err := s.runAddressTransaction(ctx, owner, func(tx *gorm.DB, now time.Time) (err error) {
 		if err := checkRequestLimits(tx, owner, now); err != nil {
 			return err
 		}
 		if !isKnown {
-			if stored.IsCapped, err = reserveUnknownAddressMail(tx, now); err != nil {
+			if stored.CountsTowardMailCap, err = reserveUnknownAddressMail(tx, now); err != nil {
 				return err
 			}
 		}

@@ -4,14 +4,14 @@ import "time"
 
 // codeRow is a record of the sign_in_codes table. It outlives its code, because it also counts the request.
 type codeRow struct {
-	ID                int64
-	EmailHash         []byte
-	CodeHash          []byte
-	CreatedAt         time.Time
-	WrongAttemptCount int
-	IsConsumed        bool
-	IsCounted         bool
-	IsCapped          bool
+	ID                  int64
+	EmailHash           []byte
+	CodeHash            []byte
+	CreatedAt           time.Time
+	WrongAttemptCount   int
+	IsConsumed          bool
+	IsCounted           bool
+	CountsTowardMailCap bool
 }
 
 func (codeRow) TableName() string {

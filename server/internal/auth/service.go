@@ -57,18 +57,18 @@ func NewService(options Options) *Service {
 	}
 }
 
-// address is a normalized, valid email with its keyed hash.
-type address struct {
+// hashedEmail is a normalized, valid email with its keyed hash.
+type hashedEmail struct {
 	email string
 	hash  []byte
 }
 
-func (s *Service) parseAddress(email string) (address, error) {
+func (s *Service) parseEmail(email string) (hashedEmail, error) {
 	email = normalize.Email(email)
 	if !normalize.IsValidEmail(email) {
-		return address{}, ErrInvalidEmail
+		return hashedEmail{}, ErrInvalidEmail
 	}
-	return address{email: email, hash: s.computeHash("email", email)}, nil
+	return hashedEmail{email: email, hash: s.computeHash("email", email)}, nil
 }
 
 // computeHash returns the HMAC of parts, whose first element names the purpose. The NUL separator occurs in no JWT,
@@ -81,7 +81,7 @@ func (s *Service) computeHash(parts ...string) []byte {
 
 // runAddressTransaction runs work in a transaction that excludes every other one for the address, on any instance.
 // work receives the time at which the lock was acquired.
-func (s *Service) runAddressTransaction(ctx context.Context, owner address, work func(tx *gorm.DB, now time.Time) error) error {
+func (s *Service) runAddressTransaction(ctx context.Context, owner hashedEmail, work func(tx *gorm.DB, now time.Time) error) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		lockKey := int64(binary.BigEndian.Uint64(owner.hash) >> 1)
 		if err := tx.Exec("SELECT pg_advisory_xact_lock(?)", lockKey).Error; err != nil {

@@ -21,7 +21,7 @@ const (
 
 // verifyCode consumes code and returns the normalized email whose ownership it proves.
 func (s *Service) verifyCode(ctx context.Context, email, code string) (string, error) {
-	owner, err := s.parseAddress(email)
+	owner, err := s.parseEmail(email)
 	if err != nil {
 		return "", err
 	}
@@ -47,7 +47,7 @@ func (s *Service) verifyCode(ctx context.Context, email, code string) (string, e
 }
 
 // consumeCode reports whether codeHash matches a valid code, and records the success or the wrong attempt.
-func consumeCode(tx *gorm.DB, owner address, codeHash []byte, now time.Time) (bool, error) {
+func consumeCode(tx *gorm.DB, owner hashedEmail, codeHash []byte, now time.Time) (bool, error) {
 	var codes []codeRow
 	if err := tx.Where("email_hash = ?", owner.hash).Order("id DESC").Find(&codes).Error; err != nil {
 		return false, err
@@ -63,7 +63,7 @@ func consumeCode(tx *gorm.DB, owner address, codeHash []byte, now time.Time) (bo
 	return true, tx.Model(&codeRow{}).Where("email_hash = ?", owner.hash).Update("is_consumed", true).Error
 }
 
-func recordWrongAttempt(tx *gorm.DB, owner address, now time.Time) error {
+func recordWrongAttempt(tx *gorm.DB, owner hashedEmail, now time.Time) error {
 	err := tx.Exec(`UPDATE sign_in_codes
 		SET wrong_attempt_count = wrong_attempt_count + 1, is_consumed = wrong_attempt_count + 1 >= ?
 		WHERE email_hash = ? AND NOT is_consumed`, maxWrongAttemptsPerCode, owner.hash).Error

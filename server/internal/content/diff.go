@@ -58,7 +58,8 @@ func Diff(previous, next Document) []Change {
 	return changes
 }
 
-type record struct {
+// labeledRecord is a record of a Document with the ID and Label that a Change reports.
+type labeledRecord struct {
 	id, label string
 	value     any
 }
@@ -67,7 +68,7 @@ type recordGroup struct {
 	entity Entity
 	// isOrdered is true if the app shows the records in document order.
 	isOrdered bool
-	records   []record
+	records   []labeledRecord
 }
 
 func groupRecords(document Document) []recordGroup {
@@ -101,18 +102,18 @@ func listIfPresent[T comparable](value T) []T {
 	return []T{value}
 }
 
-func toRecords[T any](values []T, identify func(T) (id, label string)) []record {
-	records := make([]record, len(values))
+func toRecords[T any](values []T, identify func(T) (id, label string)) []labeledRecord {
+	records := make([]labeledRecord, len(values))
 	for index, value := range values {
 		id, label := identify(value)
-		records[index] = record{id: id, label: label, value: value}
+		records[index] = labeledRecord{id: id, label: label, value: value}
 	}
 	return records
 }
 
 func diffGroup(previous, next recordGroup) []Change {
 	var changes []Change
-	addChange := func(subject record, changeType ChangeType, changedFields []string) {
+	addChange := func(subject labeledRecord, changeType ChangeType, changedFields []string) {
 		changes = append(changes, Change{
 			Entity: next.entity, ID: subject.id, ChangeType: changeType, ChangedFields: changedFields, Label: subject.label,
 		})
@@ -147,8 +148,8 @@ func diffGroup(previous, next recordGroup) []Change {
 	return changes
 }
 
-func indexRecords(records []record) map[string]record {
-	recordsByID := make(map[string]record, len(records))
+func indexRecords(records []labeledRecord) map[string]labeledRecord {
+	recordsByID := make(map[string]labeledRecord, len(records))
 	for _, current := range records {
 		recordsByID[current.id] = current
 	}

@@ -25,14 +25,14 @@ func (s *Service) Delete(ctx context.Context, registrationID string) error {
 		if err := reassignScans(tx, stored); err != nil {
 			return err
 		}
-		return tx.Where("registration_id = ?", registrationID).Delete(&row{}).Error
+		return tx.Where("registration_id = ?", registrationID).Delete(&registrationRow{}).Error
 	})
 }
 
 // reassignScans moves the scans of source to the oldest other registration of its person, if there is one.
-func reassignScans(tx *gorm.DB, source *row) error {
+func reassignScans(tx *gorm.DB, source *registrationRow) error {
 	var targetIDs []string
-	err := tx.Model(&row{}).Where("person_key = ? AND registration_id <> ?", source.PersonKey, source.RegistrationID).
+	err := tx.Model(&registrationRow{}).Where("person_key = ? AND registration_id <> ?", source.PersonKey, source.RegistrationID).
 		Order("sequence").Limit(1).Pluck("registration_id", &targetIDs).Error
 	if err != nil || len(targetIDs) == 0 {
 		return err

@@ -71,7 +71,7 @@ type ImportOptions struct {
 func (s *Service) Import(ctx context.Context, list List, options ImportOptions) (ImportReport, error) {
 	var report ImportReport
 	err := s.runWriteTransaction(ctx, func(tx *gorm.DB) error {
-		var storedRows []*row
+		var storedRows []*registrationRow
 		if err := tx.Order("sequence").Find(&storedRows).Error; err != nil {
 			return err
 		}

@@ -10,14 +10,14 @@ import (
 // importEntry is a registration that is stored, is in the list, or both.
 type importEntry struct {
 	// stored is nil for a new registration.
-	stored *row
+	stored *registrationRow
 	// next is nil if the list has no valid record for the registration.
-	next   *row
+	next   *registrationRow
 	record Record
 }
 
 // getFinalRow returns the row as it is after the import, or nil for a rejected new registration.
-func (e *importEntry) getFinalRow() *row {
+func (e *importEntry) getFinalRow() *registrationRow {
 	return cmp.Or(e.next, e.stored)
 }
 
@@ -29,7 +29,7 @@ type importPlan struct {
 	rowErrors []apperror.Detail
 }
 
-func (s *Service) planImport(list List, storedRows []*row) *importPlan {
+func (s *Service) planImport(list List, storedRows []*registrationRow) *importPlan {
 	plan := &importPlan{list: list, rowErrors: append([]apperror.Detail{}, list.RowErrors...)}
 	entriesByID := make(map[string]*importEntry, len(storedRows))
 	for _, stored := range storedRows {
@@ -94,7 +94,7 @@ func (p *importPlan) rejectBadgeCodeConflicts() {
 
 		for _, holder := range holders {
 			final := holder.getFinalRow()
-			ownerIndex := slices.IndexFunc(owners, func(owner *row) bool { return owner.PersonKey != final.PersonKey })
+			ownerIndex := slices.IndexFunc(owners, func(owner *registrationRow) bool { return owner.PersonKey != final.PersonKey })
 			if ownerIndex < 0 || keepsBadgeCode(holder.stored, final) {
 				holdersByCode[code] = append(holdersByCode[code], holder)
 				continue
@@ -110,22 +110,22 @@ func (p *importPlan) rejectBadgeCodeConflicts() {
 
 // listBadgeCodeOwners returns the rows of the holders that keep their code, without consecutive rows of one person.
 // If no holder keeps the code, it returns the row of the first.
-func listBadgeCodeOwners(holders []*importEntry) []*row {
-	var owners []*row
+func listBadgeCodeOwners(holders []*importEntry) []*registrationRow {
+	var owners []*registrationRow
 	for _, holder := range holders {
 		if final := holder.getFinalRow(); keepsBadgeCode(holder.stored, final) {
 			owners = append(owners, final)
 		}
 	}
 	if len(owners) == 0 {
-		return []*row{holders[0].getFinalRow()}
+		return []*registrationRow{holders[0].getFinalRow()}
 	}
-	return slices.CompactFunc(owners, func(a, b *row) bool { return a.PersonKey == b.PersonKey })
+	return slices.CompactFunc(owners, func(a, b *registrationRow) bool { return a.PersonKey == b.PersonKey })
 }
 
 // listModifiedRows returns the rows to store, oldest first.
-func (p *importPlan) listModifiedRows() []*row {
-	var rows []*row
+func (p *importPlan) listModifiedRows() []*registrationRow {
+	var rows []*registrationRow
 	for _, entry := range p.entries {
 		if entry.next == nil {
 			continue

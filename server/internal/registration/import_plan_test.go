@@ -13,7 +13,7 @@ import (
 func TestNoImportAssignsBadgeCodeOfAnotherPerson(t *testing.T) {
 	service := &Service{}
 	testsupport.CheckProperty(t, func(t *rapid.T) {
-		var storedRows []*row
+		var storedRows []*registrationRow
 		for range 4 {
 			var list List
 			for index, id := range rapid.SliceOfN(rapid.IntRange(1, 6), 1, 6).Draw(t, "ids") {
@@ -23,7 +23,7 @@ func TestNoImportAssignsBadgeCodeOfAnotherPerson(t *testing.T) {
 			plan := service.planImport(list, storedRows)
 
 			storedRows = nil
-			var rowsWithNewCode []*row
+			var rowsWithNewCode []*registrationRow
 			for _, entry := range plan.entries {
 				if final := entry.getFinalRow(); final != nil {
 					storedRows = append(storedRows, final)

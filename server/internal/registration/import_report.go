@@ -72,7 +72,7 @@ func (r *ImportReport) addEntry(entry *importEntry) {
 
 func (p *importPlan) findWarnings() []apperror.Detail {
 	warnings := append([]apperror.Detail{}, p.list.Warnings...)
-	oldestRowsByEmail := make(map[string]*row, len(p.entries))
+	oldestRowsByEmail := make(map[string]*registrationRow, len(p.entries))
 	for _, entry := range p.entries {
 		final := entry.getFinalRow()
 		if final == nil {
@@ -92,7 +92,7 @@ func (p *importPlan) findWarnings() []apperror.Detail {
 }
 
 // findEntryWarnings returns the warnings about an imported entry. oldest is the oldest row with the same email.
-func findEntryWarnings(entry *importEntry, oldest *row) fieldDetails {
+func findEntryWarnings(entry *importEntry, oldest *registrationRow) fieldDetails {
 	var warnings fieldDetails
 	next := entry.next
 	if next.Email == "" {

@@ -13,8 +13,8 @@ import (
 // upsertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
 const upsertBatchSize = 1000
 
-// row is a record of the registrations table.
-type row struct {
+// registrationRow is a record of the registrations table.
+type registrationRow struct {
 	RegistrationID string `gorm:"primaryKey"`
 	Fields         `gorm:"embedded"`
 	SourceFields   Fields `gorm:"serializer:json"`
@@ -22,16 +22,16 @@ type row struct {
 	SearchText     string
 }
 
-func (row) TableName() string {
+func (registrationRow) TableName() string {
 	return "registrations"
 }
 
-func newRow(registrationID string, fields, sourceFields Fields) *row {
+func newRegistrationRow(registrationID string, fields, sourceFields Fields) *registrationRow {
 	searchTerms := []string{
 		normalize.PersonNameKey(fields.FullName),
 		normalize.SearchKey(fields.FullName + " " + fields.Email + " " + registrationID),
 	}
-	return &row{
+	return &registrationRow{
 		RegistrationID: registrationID,
 		Fields:         fields,
 		SourceFields:   sourceFields,
@@ -47,8 +47,8 @@ func (s *Service) runWriteTransaction(ctx context.Context, write func(tx *gorm.D
 }
 
 // findRow returns nil if there is no registration with registrationID.
-func findRow(tx *gorm.DB, registrationID string) (*row, error) {
-	var rows []*row
+func findRow(tx *gorm.DB, registrationID string) (*registrationRow, error) {
+	var rows []*registrationRow
 	if err := tx.Where("registration_id = ?", registrationID).Find(&rows).Error; err != nil || len(rows) == 0 {
 		return nil, err
 	}
@@ -56,7 +56,7 @@ func findRow(tx *gorm.DB, registrationID string) (*row, error) {
 }
 
 // upsertRows inserts new rows in slice order, which defines their age.
-func upsertRows(tx *gorm.DB, rows []*row) error {
+func upsertRows(tx *gorm.DB, rows []*registrationRow) error {
 	return tx.Clauses(clause.OnConflict{
 		Columns: []clause.Column{{Name: "registration_id"}},
 		DoUpdates: clause.AssignmentColumns([]string{

@@ -23,7 +23,7 @@ type SearchResult struct {
 func (s *Service) Search(ctx context.Context, query string, offset, limit int) (SearchResult, error) {
 	condition, arguments := buildSearchCondition(query)
 	var totalCount int64
-	if err := s.db.WithContext(ctx).Model(&row{}).Where(condition, arguments...).Count(&totalCount).Error; err != nil {
+	if err := s.db.WithContext(ctx).Model(&registrationRow{}).Where(condition, arguments...).Count(&totalCount).Error; err != nil {
 		return SearchResult{}, err
 	}
 	registrations, err := s.queryWithPersonAttendance(ctx,

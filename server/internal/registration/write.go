@@ -41,7 +41,7 @@ func normalizeRecord(record Record) Record {
 // only if fields differs from the previous Put or Import. It returns ErrInvalid or ErrBadgeCodeConflict.
 func (s *Service) Put(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
 	record := Record{RegistrationID: registrationID, Fields: fields}
-	return s.save(ctx, record, putRequirements, func(stored *row, record Record) (*row, error) {
+	return s.save(ctx, record, putRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		return s.applyRecord(stored, record), nil
 	})
 }
@@ -54,7 +54,7 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 		registrationID = generatedIDPrefix + rand.Text()[:generatedIDCharacterCount]
 	}
 	record := Record{RegistrationID: registrationID, Fields: fields}
-	return s.save(ctx, record, consoleRequirements, func(stored *row, record Record) (*row, error) {
+	return s.save(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		if stored != nil {
 			return nil, ErrAlreadyExists.WithDetails(apperror.Detail{
 				Path: string(FieldRegistrationID), Message: fmt.Sprintf("This is the registration ID of %s.", stored.FullName),
@@ -70,7 +70,7 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 // previous values. It returns ErrInvalid, ErrNotFound or ErrBadgeCodeConflict.
 func (s *Service) Correct(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
 	record := Record{RegistrationID: registrationID, Fields: fields}
-	return s.save(ctx, record, consoleRequirements, func(stored *row, record Record) (*row, error) {
+	return s.save(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		if stored == nil {
 			return nil, ErrNotFound
 		}
@@ -79,27 +79,27 @@ func (s *Service) Correct(ctx context.Context, registrationID string, fields Fie
 }
 
 // applyRecord returns the row that results when a Put or Import brings record. stored is nil for a new registration.
-func (s *Service) applyRecord(stored *row, record Record) *row {
+func (s *Service) applyRecord(stored *registrationRow, record Record) *registrationRow {
 	if stored == nil {
 		fields := fillAbsentFields(record.Fields, Fields{
 			Category:  DefaultCategory,
 			Products:  Products{content.ProductKindCongress},
 			BadgeCode: deriveBadgeCode(s.badgeSecret, record.RegistrationID),
 		})
-		return newRow(record.RegistrationID, fields, fields)
+		return newRegistrationRow(record.RegistrationID, fields, fields)
 	}
 	incoming := fillAbsentFields(record.Fields, stored.SourceFields)
-	return newRow(record.RegistrationID, mergeFields(stored.Fields, stored.SourceFields, incoming), incoming)
+	return newRegistrationRow(record.RegistrationID, mergeFields(stored.Fields, stored.SourceFields, incoming), incoming)
 }
 
 // applyCorrection returns the row that results from a console correction, which leaves the source fields unchanged.
-func applyCorrection(stored *row, fields Fields) *row {
-	return newRow(stored.RegistrationID, fillAbsentFields(fields, stored.Fields), stored.SourceFields)
+func applyCorrection(stored *registrationRow, fields Fields) *registrationRow {
+	return newRegistrationRow(stored.RegistrationID, fillAbsentFields(fields, stored.Fields), stored.SourceFields)
 }
 
 // save validates record and stores the row that buildRow derives from it and from the stored row, which may be nil.
 func (s *Service) save(
-	ctx context.Context, record Record, required requirements, buildRow func(*row, Record) (*row, error),
+	ctx context.Context, record Record, required requirements, buildRow func(*registrationRow, Record) (*registrationRow, error),
 ) (Registration, error) {
 	record = normalizeRecord(record)
 	if details := validate(record, required); len(details) > 0 {
@@ -118,7 +118,7 @@ func (s *Service) save(
 		if err := checkBadgeCode(tx, stored, next); err != nil {
 			return err
 		}
-		return upsertRows(tx, []*row{next})
+		return upsertRows(tx, []*registrationRow{next})
 	})
 	if err != nil {
 		return Registration{}, err
@@ -129,16 +129,16 @@ func (s *Service) save(
 // keepsBadgeCode reports whether next has the badge code of stored, which is nil for a new registration. Such a write
 // never conflicts: the code's other holders were the same person when they received it, and their name or email is
 // updated one registration at a time.
-func keepsBadgeCode(stored, next *row) bool {
+func keepsBadgeCode(stored, next *registrationRow) bool {
 	return stored != nil && stored.BadgeCode == next.BadgeCode
 }
 
 // checkBadgeCode returns ErrBadgeCodeConflict if next receives a badge code that another person has.
-func checkBadgeCode(tx *gorm.DB, stored, next *row) error {
+func checkBadgeCode(tx *gorm.DB, stored, next *registrationRow) error {
 	if keepsBadgeCode(stored, next) {
 		return nil
 	}
-	var holders []*row
+	var holders []*registrationRow
 	err := tx.Where("badge_code = ? AND registration_id <> ? AND person_key <> ?",
 		next.BadgeCode, next.RegistrationID, next.PersonKey).Order("sequence").Limit(1).Find(&holders).Error
 	if err != nil || len(holders) == 0 {
@@ -147,7 +147,7 @@ func checkBadgeCode(tx *gorm.DB, stored, next *row) error {
 	return ErrBadgeCodeConflict.WithDetails(describeBadgeCodeConflict(holders[0]))
 }
 
-func describeBadgeCodeConflict(holder *row) apperror.Detail {
+func describeBadgeCodeConflict(holder *registrationRow) apperror.Detail {
 	return apperror.Detail{
 		Path: string(FieldBadgeCode),
 		Message: fmt.Sprintf("This badge code belongs to registration %s, which has a different name or email.",
