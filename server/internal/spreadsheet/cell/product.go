@@ -8,7 +8,7 @@ import (
 )
 
 // congressQualifierPattern matches the words that date another product. They must not grant entry to the congress.
-var congressQualifierPattern = regexp.MustCompile(`(?i)\b(pre|post)[\s\p{Pd}]*congress`)
+var congressQualifierPattern = regexp.MustCompile(`(?i)\b(pre|post)\PL*congress`)
 
 // productWords is ordered, so that "Congress cadaveric course" is the course.
 var productWords = []struct {

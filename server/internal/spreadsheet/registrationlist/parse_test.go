@@ -169,7 +169,27 @@ func TestPreCongressAndPostCongressAreNotTheCongress(t *testing.T) {
 		"Cadaveric course, pre-congress day": "cadaveric_course,pre-congress day",
 		"Pre-congress course":                "Pre-congress course",
 		"Congress with pre-congress welcome": "congress",
+		"pre_congress_course":                "pre_congress_course",
+		"Pre-congress masterclass":           "masterclass",
 	} {
 		assert.Equal(t, expected, parseValidCSV(t, listHeader, "A1|Mona||paid|"+text).Records[0].Products.String(), text)
 	}
+}
+
+func TestProductWordsAreTriedInOrder(t *testing.T) {
+	for text, expected := range map[string]string{
+		"Congress cadaveric masterclass": "cadaveric_course",
+		"Congress masterclass":           "masterclass",
+	} {
+		assert.Equal(t, expected, parseValidCSV(t, listHeader, "A1|Mona||paid|"+text).Records[0].Products.String(), text)
+	}
+}
+
+func TestPublishedTitleWithPreCongressIsRecognised(t *testing.T) {
+	products := []content.Product{{Kind: content.ProductKindCadavericCourse, Title: "Pre-congress course"}}
+
+	list, err := registrationlist.Parse(table.File{Data: []byte("ID,Name,Email,Status,Products\nA1,Mona,,paid,Pre-congress course")}, products)
+
+	require.NoError(t, err)
+	assert.Equal(t, "cadaveric_course", list.Records[0].Products.String())
 }
