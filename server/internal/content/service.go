@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	pollInterval = 500 * time.Millisecond
+	pollInterval = 250 * time.Millisecond
 	pollTimeout  = 5 * time.Second
 )
 
@@ -79,7 +79,7 @@ func (s *Service) Refresh(ctx context.Context) error {
 	return s.replaceSnapshot(encoded)
 }
 
-// Poll calls Refresh twice a second until ctx is cancelled, to pick up other instances' publishes.
+// Poll calls Refresh every pollInterval until ctx is cancelled, to pick up other instances' publishes.
 // It logs only the start and the end of an outage.
 func (s *Service) Poll(ctx context.Context, logger *slog.Logger) {
 	ticker := time.NewTicker(pollInterval)
