@@ -61,7 +61,8 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, l
 	defer dependencies.Updates.Close()
 
 	app := httpapi.New(dependencies)
-	console.RegisterRoutes(app, dependencies, consolestore.New(db, time.Now), time.Now)
+	consoleStore := consolestore.New(db, time.Now)
+	console.RegisterRoutes(app, dependencies, consoleStore, time.Now)
 
 	group, groupContext := errgroup.WithContext(ctx)
 	group.Go(func() error {
@@ -69,7 +70,7 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, l
 		return nil
 	})
 	group.Go(func() error {
-		dependencies.Auth.RunCleanup(groupContext, logger)
+		runCleanup(groupContext, logger, dependencies.Auth.DeleteExpired, consoleStore.DeleteExpired)
 		return nil
 	})
 	group.Go(func() error { return serveHTTP(groupContext, app, listener, logger) })

@@ -3,13 +3,10 @@ package auth
 import (
 	"context"
 	"errors"
-	"log/slog"
 	"time"
 
 	"gorm.io/gorm"
 )
-
-const cleanupInterval = 10 * time.Minute
 
 // rateLimit allows maxCount events in any period of the length window.
 type rateLimit struct {
@@ -85,22 +82,6 @@ func (s *Service) ResetLimits(ctx context.Context, email string) error {
 		}
 		return tx.Where("email_hash = ?", owner.hash).Delete(&wrongAttemptRow{}).Error
 	})
-}
-
-// RunCleanup deletes expired codes and counters at once and then every cleanupInterval, until ctx is cancelled.
-func (s *Service) RunCleanup(ctx context.Context, logger *slog.Logger) {
-	ticker := time.NewTicker(cleanupInterval)
-	defer ticker.Stop()
-	for {
-		if err := s.DeleteExpired(ctx); err != nil && ctx.Err() == nil {
-			logger.ErrorContext(ctx, "deleting expired sign-in rows failed", "error", err)
-		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticker.C:
-		}
-	}
 }
 
 // DeleteExpired deletes the codes and wrong attempts that no limit counts any longer.

@@ -49,7 +49,7 @@ type Service struct {
 	now           func() time.Time
 }
 
-// NewService returns a Service. Run RunCleanup beside it.
+// NewService returns a Service. Call its DeleteExpired periodically.
 func NewService(options Options) *Service {
 	return &Service{
 		db: options.DB, mailer: options.Mailer, registrations: options.Registrations, staff: options.Staff,

@@ -114,8 +114,8 @@ func (h *console) confirmRegistrationDeletion(c *fiber.Ctx) error {
 	}
 	return h.render(c, confirmationPage, confirmation{
 		Title: "Delete this registration?",
-		Explanation: "The registration and its check-in times are erased, and this cannot be undone. Remove it from your " +
-			"list too, or the next import adds it again. For a refund, set its status to Cancelled instead.",
+		Explanation: "This cannot be undone. If it is the person’s only registration, their check-in times go too. " +
+			"Remove it from your list as well, or the next import adds it again. For a refund, set its status to Cancelled instead.",
 		Items:       []string{stored.FullName + " (" + stored.RegistrationID + ")"},
 		ActionURL:   getRegistrationURL("delete", stored.RegistrationID),
 		ActionLabel: "Delete registration",

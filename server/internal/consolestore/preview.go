@@ -40,9 +40,6 @@ func (s *Store) SavePreview(ctx context.Context, payload Payload) (string, error
 	if err != nil {
 		return "", fmt.Errorf("encode %s preview: %w", payload.GetKind(), err)
 	}
-	if err := s.deleteExpired(ctx); err != nil {
-		return "", err
-	}
 	row := consolePreview{
 		ID: uuid.NewString(), Kind: payload.GetKind(), Payload: string(encoded), ExpiresAt: s.now().Add(PreviewLifetime),
 	}

@@ -27,9 +27,6 @@ type consoleSession struct {
 
 // CreateSession makes a console token valid for auth.ConsoleTokenLifetime.
 func (s *Store) CreateSession(ctx context.Context, token string) error {
-	if err := s.deleteExpired(ctx); err != nil {
-		return err
-	}
 	row := consoleSession{TokenHash: hashToken(token), ExpiresAt: s.now().Add(auth.ConsoleTokenLifetime)}
 	return s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&row).Error
 }

@@ -16,7 +16,7 @@ type testPayload struct{}
 
 func (testPayload) GetKind() string { return "test" }
 
-func TestInsertDeletesExpiredRows(t *testing.T) {
+func TestDeleteExpiredKeepsOnlyUnexpiredRows(t *testing.T) {
 	db, clock := testsupport.NewDatabase(t), testsupport.NewClock(time.Date(2026, time.December, 1, 0, 0, 0, 0, time.UTC))
 	store := consolestore.New(db, clock.Now)
 	require.NoError(t, store.CreateSession(t.Context(), "first"))
@@ -25,6 +25,7 @@ func TestInsertDeletesExpiredRows(t *testing.T) {
 
 	clock.Advance(auth.ConsoleTokenLifetime)
 	require.NoError(t, store.CreateSession(t.Context(), "second"))
+	require.NoError(t, store.DeleteExpired(t.Context()))
 
 	for tableName, expectedRowCount := range map[string]int64{"console_sessions": 1, "console_previews": 0} {
 		var actualRowCount int64
