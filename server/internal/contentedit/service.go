@@ -3,13 +3,9 @@ package contentedit
 
 import (
 	"context"
-	"errors"
 
 	"congressagenda/internal/content"
 )
-
-// maxAttemptCount limits the retries of an edit that other publishes keep outdating.
-const maxAttemptCount = 5
 
 // Service applies edits through a content.Service.
 type Service struct {
@@ -21,27 +17,14 @@ func NewService(contentService *content.Service) *Service {
 	return &Service{content: contentService}
 }
 
-// publishEdit applies edit to the latest document and publishes the result. If another publish intervenes, it applies
-// edit to that version instead, so no publish is reverted.
+// publishEdit is content.Service.PublishEdit, except that it returns content.ErrNotPublished before the first publish.
 func (s *Service) publishEdit(
 	ctx context.Context, publishedBy string, edit func(*content.Document) error,
 ) (content.PublishReport, error) {
-	for range maxAttemptCount {
-		document, err := s.content.LoadLatest(ctx)
-		if err != nil {
-			return content.PublishReport{}, err
+	return s.content.PublishEdit(ctx, content.PublishOptions{PublishedBy: publishedBy}, func(document *content.Document) error {
+		if document.Event.ContentVersion == 0 {
+			return content.ErrNotPublished
 		}
-		baseVersion := document.Event.ContentVersion
-		if baseVersion == 0 {
-			return content.PublishReport{}, content.ErrNotPublished
-		}
-		if err := edit(&document); err != nil {
-			return content.PublishReport{}, err
-		}
-		report, err := s.content.Publish(ctx, document, content.PublishOptions{BaseVersion: &baseVersion, PublishedBy: publishedBy})
-		if !errors.Is(err, content.ErrVersionConflict) {
-			return report, err
-		}
-	}
-	return content.PublishReport{}, content.ErrVersionConflict
+		return edit(document)
+	})
 }
