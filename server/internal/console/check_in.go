@@ -121,12 +121,10 @@ func (h *console) createScan(c *fiber.Ctx) error {
 	return sendDeskFragments(c, fiber.Map{"tone": outcome.Tag.Tone}, outcome, "resultHtml")
 }
 
-// findBadgeCode returns the stored badge code that entry holds, or "". A scanner types Arabic-Indic digits under some
-// Arabic keyboard layouts.
+// findBadgeCode returns the text of entry that is a known badge code, or "".
 func (h *console) findBadgeCode(ctx context.Context, entry deskEntry) (string, error) {
-	candidates := []string{entry.Text, normalize.Digits(entry.Text), entry.TextSuffix, normalize.Digits(entry.TextSuffix)}
-	for _, candidate := range candidates {
-		_, err := h.Registrations.GetPersonByBadgeCode(ctx, normalize.Trim(candidate))
+	for _, candidate := range []string{entry.Text, entry.TextSuffix} {
+		_, err := h.CheckIns.GetPersonByScannedCode(ctx, normalize.Trim(candidate))
 		if !errors.Is(err, registration.ErrNotFound) {
 			return candidate, err
 		}
