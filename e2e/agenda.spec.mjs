@@ -95,3 +95,18 @@ test('a panel lists all twelve of its speakers', async ({ openApp, page }) => {
 
   await expect(page.getByRole('button', { name: /^(Dr|Prof\.|د\.) / })).toHaveCount(12);
 });
+
+test('the list is where it was left after a session and another tab', async ({ openApp, page }) => {
+  await openApp('/agenda', { now: '2026-12-04T11:20:00+02:00' });
+  const session = getSessionButton(page, 'Biostimulators: the evidence');
+  await expect(session).toBeInViewport();
+  const { y: previousTop } = await session.boundingBox();
+
+  await session.click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Faculty');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await openTab(page, 'Agenda');
+
+  await expect.poll(async () => (await session.boundingBox()).y).toBeCloseTo(previousTop, -1);
+});

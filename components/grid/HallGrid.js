@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,11 +38,13 @@ export default function HallGrid({ halls, sessions }) {
   );
   const [scrollY, setScrollY] = useState(roundOffset(initialScrollY));
   const [scrollX, setScrollX] = useState(0);
+  const deferredScrollY = useDeferredValue(scrollY);
+  const deferredScrollX = useDeferredValue(scrollX);
   const renderedArea = {
-    top: scrollY - RENDER_MARGIN - window.height / 4,
-    bottom: scrollY + window.height + RENDER_MARGIN,
-    left: scrollX - RENDER_MARGIN,
-    right: scrollX + window.width + RENDER_MARGIN,
+    top: deferredScrollY - 2 * RENDER_MARGIN,
+    bottom: deferredScrollY + window.height + RENDER_MARGIN,
+    left: deferredScrollX - RENDER_MARGIN,
+    right: deferredScrollX + window.width + RENDER_MARGIN,
   };
 
   const verticalRef = useRef(null);

@@ -4,6 +4,8 @@ import { Image } from 'expo-image';
 import { version } from '../../package.json';
 import { createNetwork } from '../../util/device/network';
 import { createClock, getApiUrl } from './environment';
+import './preview.css';
+import { createFontScaleEmulator } from './fontScale';
 
 /** Returns a stand-in that appends its calls to `window.deviceCalls`, where browser tests read them. */
 function createRecorder(name, runInBrowser = () => {}) {
@@ -31,6 +33,7 @@ export function createServices() {
   // A query string decodes the "+" of an offset as a space.
   const startTime = parameters.get('now')?.replace(' ', '+');
   window.deviceCalls = [];
+  window.setFontScale = createFontScaleEmulator();
 
   return {
     apiUrl,

@@ -5,11 +5,13 @@ export function removeHonorifics(fullName) {
   return fullName.trim().replace(HONORIFICS, '') || fullName;
 }
 
-/** Returns the initials of the first and last name: "KS" for "Prof. Karim Saleh". */
+/**
+ * Returns the initials of the first and last name: "KS" for "Prof. Karim Saleh". An Arabic name
+ * gets only the first, because two Arabic letters would read as a word.
+ */
 export function getInitials(fullName) {
   const words = removeHonorifics(fullName).split(/\s+/).filter(Boolean);
-  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  const initials = outerWords.map((word) => [...word][0].toUpperCase());
-  // A zero-width non-joiner keeps two Arabic initials from joining into a word.
-  return initials.join(/[\u0600-\u06FF]/.test(initials[0]) ? '\u200C' : '');
+  const hasTwoInitials = words.length > 1 && !/^[\u0600-\u06FF]/.test(words[0]);
+  const initialWords = hasTwoInitials ? [words[0], words.at(-1)] : words.slice(0, 1);
+  return initialWords.map((word) => [...word][0].toUpperCase()).join('');
 }

@@ -14,13 +14,17 @@ const LETTER_REPLACEMENTS = {
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-/** Returns `text` without case or accents. */
-export function createSearchKey(text) {
+function removeAccents(text) {
   return text
-    .toLowerCase()
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]);
+}
+
+/** Returns `text` without case or accents. */
+export function createSearchKey(text) {
+  // Normalising is slow, and most of a programme is ASCII.
+  return text.toLowerCase().replace(/[^\0-\x7F]+/g, removeAccents);
 }
 
 /**
