@@ -7,7 +7,7 @@ import { selectEvent } from '../../util/state/contentSlice';
 import Hero from '../ui/Hero';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
-import { SPACING } from '../ui/theme';
+import { PINNED_MAX_FONT_SCALE, SPACING } from '../ui/theme';
 import WrapRow from '../ui/WrapRow';
 import BadgeQrCode from './BadgeQrCode';
 import { useBrightDisplay } from './useBrightDisplay';
@@ -19,7 +19,12 @@ export default function ConfirmedBadge({ badge }) {
   return (
     <>
       <Hero watermarkWidth={150} style={styles.card}>
-        <Text variant="captionStrong" color="heroAccent" isCentered maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="captionStrong"
+          color="heroAccent"
+          isCentered
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+        >
           {eventName ?? 'Congress badge'}
         </Text>
         <BadgeQrCode badgeCode={badge.badgeCode} />

@@ -4,12 +4,14 @@ import { useNow } from '../../context/NowContext';
 import { getCurrentDay, getEventPhase, getOpeningMs } from '../../util/time/eventDays';
 import { formatDateRange, getZoneCity } from '../../util/time/format';
 import Hero from '../ui/Hero';
+import { useIsTablet } from '../ui/layout';
 import Text from '../ui/Text';
 import { RADIUS, useTheme } from '../ui/theme';
 import Countdown from './Countdown';
 
 export default function EventHero({ programme }) {
   const { colors } = useTheme();
+  const isTablet = useIsTablet();
   const nowMs = useNow();
   const { event } = programme;
   const phase = getEventPhase(programme, nowMs);
@@ -20,7 +22,7 @@ export default function EventHero({ programme }) {
       <Text variant="captionStrong" color="heroAccent">
         {`${formatDateRange(event.startDate, event.endDate)} · ${getZoneCity(event.timeZone)}`}
       </Text>
-      <Text role="heading" variant="display" color="onHero" style={styles.name}>
+      <Text role="heading" variant="display" color="onHero" style={!isTablet && styles.phoneName}>
         {event.name}
       </Text>
       {phase === 'before' && <Countdown remainingMs={getOpeningMs(programme) - nowMs} />}
@@ -42,7 +44,7 @@ export default function EventHero({ programme }) {
 
 const styles = StyleSheet.create({
   hero: { gap: 6 },
-  name: { maxWidth: 520, paddingRight: 20 },
+  phoneName: { maxWidth: 300 },
   today: {
     alignSelf: 'flex-start',
     marginTop: 8,

@@ -4,6 +4,9 @@ import Text from './Text';
 import { RADIUS, TOUCH_TARGET, useTheme } from './theme';
 import Touchable from './Touchable';
 
+/** Keeps the longest label on one line of a 320-point phone. */
+const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'surfaceVariant' },
@@ -43,6 +46,7 @@ export default function Button({
         variant={background ? 'title' : 'bodyStrong'}
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

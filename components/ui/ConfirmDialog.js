@@ -23,16 +23,16 @@ export default function ConfirmDialog({
             <Text role="heading" variant="section">
               {title}
             </Text>
-            <Text color="textMuted" style={styles.message}>
-              {message}
-            </Text>
+            <Text color="textMuted">{message}</Text>
+          </ScrollView>
+          <View style={styles.actions}>
             <Button
               label={confirmLabel}
               variant={onCancel ? 'destructive' : 'primary'}
               onPress={onConfirm}
             />
             {onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}
-          </ScrollView>
+          </View>
         </View>
       </Dialog>
     </Portal>
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.hero,
   },
   body: { flexShrink: 1 },
-  content: { gap: 8, paddingHorizontal: 22, paddingBottom: 22 },
-  message: { marginBottom: 10 },
+  content: { gap: 8, paddingHorizontal: 22 },
+  actions: { gap: 8, padding: 22, paddingTop: 18 },
 });

@@ -7,22 +7,32 @@ import Touchable from './Touchable';
 
 /**
  * A row with a `leading` picture or icon tile, a title, an optional subtitle and an optional
- * `trailingText`. With `onPress` it is a button and shows a chevron.
+ * `trailingText`, which joins the subtitle when `isNarrow`. With `onPress` it is a button and shows
+ * a chevron.
  */
-export default function ListRow({ leading, title, subtitle, trailingText, onPress, style }) {
+export default function ListRow({
+  leading,
+  title,
+  subtitle,
+  trailingText,
+  isNarrow = false,
+  onPress,
+  style,
+}) {
   const { colors } = useTheme();
+  const caption = isNarrow ? [subtitle, trailingText].filter(Boolean).join(' · ') : subtitle;
   const body = (
     <>
       {leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
+        {caption ? (
           <Text variant="caption" color="textMuted">
-            {subtitle}
+            {caption}
           </Text>
         ) : null}
       </View>
-      {trailingText ? (
+      {trailingText && !isNarrow ? (
         <Text variant="caption" color="textMuted" style={styles.trailingText}>
           {trailingText}
         </Text>
@@ -46,5 +56,5 @@ export default function ListRow({ leading, title, subtitle, trailingText, onPres
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, minHeight: TOUCH_TARGET },
   texts: { flex: 1, gap: 1 },
-  trailingText: { maxWidth: '32%', textAlign: 'right' },
+  trailingText: { maxWidth: '28%', textAlign: 'right' },
 });

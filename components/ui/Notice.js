@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import Text from './Text';
-import { RADIUS, TOUCH_TARGET, useTheme } from './theme';
+import { PINNED_MAX_FONT_SCALE, RADIUS, TOUCH_TARGET, useTheme } from './theme';
 import Touchable from './Touchable';
 
 /** A banner with an icon and a message. With `onPress` it is a button and shows a chevron. */
@@ -15,7 +15,11 @@ export default function Notice({ icon: Icon, message, tone = 'neutral', onPress,
       style={[styles.notice, onPress && styles.pressable, { backgroundColor }, style]}
     >
       <Icon size={16} color={color} />
-      <Text variant="captionStrong" style={[styles.message, { color }]}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+        style={[styles.message, { color }]}
+      >
         {message}
       </Text>
       {onPress && <ChevronRight size={18} color={color} />}

@@ -22,6 +22,8 @@ export default function Screen({ header, footer, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { setBottomOffset } = useToast();
 
+  // The tab bar or the home indicator's inset already separates the footer from the edge.
+  const footerPadding = tabBarHeight + bottomInset > 0 ? bottomInset + 8 : SPACING.screen;
   const toastOffset = tabBarHeight + (footer ? footerHeight : bottomInset);
   useFocusEffect(useCallback(() => setBottomOffset(toastOffset), [setBottomOffset, toastOffset]));
 
@@ -36,7 +38,7 @@ export default function Screen({ header, footer, children }) {
       {footer && !isKeyboardOpen ? (
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingHorizontal, paddingBottom: bottomInset + 8 }]}
+          style={[styles.footer, { paddingHorizontal, paddingBottom: footerPadding }]}
         >
           {footer}
         </View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from './IconButton';
 import Text from './Text';
-import { TOUCH_TARGET, useTheme } from './theme';
+import { PINNED_MAX_FONT_SCALE, TOUCH_TARGET, useTheme } from './theme';
 
 export const HEADER_HEIGHT = 56;
 
@@ -28,7 +28,7 @@ export default function ScreenHeader({ options, navigation, back }) {
           role="heading"
           variant="header"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
           style={styles.title}
         >
           {options.title}

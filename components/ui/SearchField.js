@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import IconButton from './IconButton';
 import TextField from './TextField';
+import { PINNED_MAX_FONT_SCALE } from './theme';
 
 export default function SearchField({ value, onChangeText, ...props }) {
   return (
@@ -15,6 +16,7 @@ export default function SearchField({ value, onChangeText, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
       trailing={
         value !== '' && (
           <IconButton

@@ -4,7 +4,8 @@ import Card from './Card';
 import { useContentPadding } from './layout';
 import { SPACING, useTheme } from './theme';
 
-const ROW_COUNT = 8;
+/** Enough to fill a tablet. */
+const ROW_COUNT = 16;
 
 /** @param {{ shape?: 'cards' | 'people' }} props The shape of the list that is loading. */
 export default function Skeleton({ shape = 'cards' }) {

@@ -32,7 +32,13 @@ export default function StatusView({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center', gap: SPACING.gap, padding: 22 },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: 22,
+  },
   fullHeight: { flexGrow: 1 },
   texts: { gap: 6, maxWidth: '100%', width: 340 },
   spacedTexts: { marginVertical: 6 },

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { TYPOGRAPHY, useTheme } from './theme';
+import { MAX_FONT_SCALES, TYPOGRAPHY, useTheme } from './theme';
 
 /**
  * @param {object} props
@@ -19,6 +19,7 @@ export default function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

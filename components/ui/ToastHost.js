@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useToast, useToastState } from '../../context/ToastContext';
 import { useContentPadding, useKeyboardHeight } from './layout';
-import { RADIUS } from './theme';
+import { PINNED_MAX_FONT_SCALE, RADIUS } from './theme';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -25,9 +25,10 @@ export default function ToastHost() {
     <Snackbar
       key={toast.id}
       visible
-      action={toast.action}
+      action={toast.action && { ...toast.action, maxFontSizeMultiplier: PINNED_MAX_FONT_SCALE }}
       duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       elevation={0}
+      maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
       onDismiss={() => hideToast(toast.id)}
       wrapperStyle={{ bottom, paddingBottom: 0, paddingHorizontal }}
       style={styles.snackbar}

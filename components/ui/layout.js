@@ -6,10 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from './theme';
 
 const TABLET_MIN_WIDTH = 768;
+const NARROW_MAX_WIDTH = 360;
 const COLUMN_MAX_WIDTH = 680;
 
 export function useIsTablet() {
   return useWindowDimensions().width >= TABLET_MIN_WIDTH;
+}
+
+/** Returns true on a small phone, and where large text leaves a line as few characters. */
+export function useIsNarrow() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_MAX_WIDTH;
 }
 
 /** Returns the horizontal padding that clears the safe area and centres the text column. */

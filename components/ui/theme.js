@@ -28,6 +28,15 @@ export const TYPOGRAPHY = {
   tag: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
 };
 
+/**
+ * Headings start large, so they scale less than body text: at 200% each is still the largest text
+ * on its screen, and a long word still fits a 320-point phone.
+ */
+export const MAX_FONT_SCALES = { display: 1.4, section: 1.75 };
+
+/** The limit for text that covers or displaces the main content, such as a header or a toast. */
+export const PINNED_MAX_FONT_SCALE = 1.4;
+
 export const SPACING = { screen: 16, gap: 12 };
 export const RADIUS = { control: 10, card: 12, hero: 20, pill: 999 };
 export const TOUCH_TARGET = 48;

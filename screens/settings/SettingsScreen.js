@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import LogOutRow from '../../components/badge/LogOutRow';
 import ClearCacheRow from '../../components/settings/ClearCacheRow';
 import IconTile from '../../components/ui/IconTile';
+import { useIsNarrow } from '../../components/ui/layout';
 import ListRow from '../../components/ui/ListRow';
 import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
@@ -24,6 +25,7 @@ const THEME_OPTIONS = [
 export default function SettingsScreen() {
   const dispatch = useDispatch();
   const { appVersion } = useServices();
+  const isNarrow = useIsNarrow();
   const theme = useSelector(selectTheme);
 
   return (
@@ -40,7 +42,12 @@ export default function SettingsScreen() {
         <ClearCacheRow />
         <LogOutRow />
         <SectionHeader title="About" />
-        <ListRow leading={<IconTile icon={Info} />} title="App version" trailingText={appVersion} />
+        <ListRow
+          leading={<IconTile icon={Info} />}
+          title="App version"
+          trailingText={appVersion}
+          isNarrow={isNarrow}
+        />
         <Notice
           icon={ShieldCheck}
           message="No analytics and no tracking. This app never uploads your stars or notes."
