@@ -90,6 +90,26 @@ test('a slow response neither blocks nor replaces the next scan', async ({ api, 
   await expect(getScanResult(consolePage)).toContainText(paymentPending.fullName);
 });
 
+test('a refusal that arrives after the next scan stays listed until it is dismissed', async ({
+  api,
+  consolePage,
+}) => {
+  const pending = await api.putRegistration(paymentPending);
+  const refusal = consolePage.getByText(`${paymentPending.fullName}: Payment pending`);
+  const delayedRoutes = [];
+  await consolePage.route(SCANS_URL, (route) => delayedRoutes.push(route), { times: 1 });
+  await typeScan(consolePage, pending.badgeCode);
+  await expect.poll(() => delayedRoutes.length).toBe(1);
+  await typeScan(consolePage, BADGE_CODE);
+  await expect(getScanResult(consolePage)).toContainText(ADMITTED_TEXT);
+
+  await delayedRoutes[0].continue();
+  await expect(refusal).toBeVisible();
+
+  await getButton(consolePage, 'Dismiss').click();
+  await expect(refusal).toBeHidden();
+});
+
 test("a scan has the server's date on a computer whose clock is wrong", async ({ consolePage }) => {
   await consolePage.clock.setSystemTime('2020-01-01T09:00:00Z');
   await consolePage.reload();

@@ -118,7 +118,8 @@ func (h *console) createScan(c *fiber.Ctx) error {
 		return err
 	}
 	outcome := describeScan(checkin.RecordedScan{Answer: answer})
-	return sendDeskFragments(c, fiber.Map{"tone": outcome.Tag.Tone}, outcome, "resultHtml")
+	response := fiber.Map{"tone": outcome.Tag.Tone, "refusalSummary": outcome.summarizeRefusal()}
+	return sendDeskFragments(c, response, outcome, "resultHtml")
 }
 
 // findBadgeCode returns the text of entry that is a known badge code, or "".

@@ -88,6 +88,18 @@ func TestEachRefusalIsNamed(t *testing.T) {
 	assert.Contains(t, client.scanText("https://example.org/menu\x00"), "Unknown badge")
 }
 
+func TestOnlyARefusalHasASummary(t *testing.T) {
+	server := startInstance(t)
+	client := server.signIn(doorEmail)
+	getSummary := func(text string) string {
+		return client.submitEntry(map[string]string{"text": text}).getField("refusalSummary")
+	}
+
+	assert.Equal(t, "Dr Nadia Hassan: Payment pending", getSummary(server.putAttendee(setPendingPayment).BadgeCode))
+	assert.Equal(t, "Unknown badge", getSummary("9990001"))
+	assert.Empty(t, getSummary(server.putAttendee().BadgeCode))
+}
+
 func TestRehearsalNamesTheAttendee(t *testing.T) {
 	server := startInstance(t)
 	server.clock.Set(contenttest.GetEventTime(0, 12, 0))

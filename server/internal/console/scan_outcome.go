@@ -34,6 +34,18 @@ var outcomesByResult = map[checkin.Result]scanOutcome{
 	},
 }
 
+// summarizeRefusal returns "Dr Nadia Hassan: Payment pending", or "" unless the scan was refused.
+func (o scanOutcome) summarizeRefusal() string {
+	switch {
+	case o.Tag.Tone != toneError:
+		return ""
+	case o.Attendee == nil:
+		return o.Headline
+	default:
+		return o.Attendee.FullName + ": " + o.Headline
+	}
+}
+
 func describeScan(scan checkin.RecordedScan) scanOutcome {
 	outcome := outcomesByResult[scan.Result]
 	outcome.RecordedScan, outcome.Headline = scan, outcome.Tag.Label

@@ -14,7 +14,7 @@ import (
 //go:embed static
 var staticFiles embed.FS
 
-// staticVersion is a hash of all static files. It is a segment of their URLs, which can therefore be cached for ever.
+// staticVersion is a hash of all static files. It is a segment of their URLs, which can therefore be cached forever.
 var staticVersion = hashStaticFiles()
 
 func hashStaticFiles() string {

@@ -1,6 +1,7 @@
 // The HTML in the responses comes from the server's templates, which escape every value.
 import { enableSearch } from './deskSearch.js';
 import { cloneTemplate } from './dom.js';
+import { reportMissedResult } from './missedResults.js';
 import { sendRequest } from './request.js';
 import { keepFocus, trackTextSuffix } from './scanField.js';
 import { deleteScan, listScans, storeScan } from './scanQueue.js';
@@ -24,7 +25,6 @@ const { clearSearch } = enableSearch(input, matches);
 
 // The scans whose first request is in progress. They are stored, but have not failed.
 const firstAttemptScanIds = new Set();
-const unrecordedTexts = new Set();
 // Only this scan's outcome may be shown, so a late response never replaces a newer result.
 let latestScanId;
 let activityRequestCount = 0;
@@ -32,14 +32,6 @@ let activityRequestCount = 0;
 function showPanel(name, tone) {
   result.replaceChildren(cloneTemplate(`${name}-panel`));
   if (tone) playSound(tone);
-}
-
-function showNotice(id, text) {
-  const notice = document.getElementById(id);
-  const paragraph = notice.querySelector('p');
-  notice.hidden = !text;
-  // Setting equal text would make a screen reader announce it again.
-  if (paragraph.textContent !== text) paragraph.textContent = text;
 }
 
 function listFailedScans() {
@@ -50,7 +42,11 @@ function showFailedScanCount() {
   const { length } = listFailedScans();
   const subject = length === 1 ? '1 scan has' : `${length} scans have`;
   const text = `${subject} not been sent yet. Keep this page open: it tries again by itself.`;
-  showNotice('unsent', length > 0 ? text : '');
+  const notice = document.getElementById('unsent');
+  const paragraph = notice.querySelector('p');
+  notice.hidden = length === 0;
+  // Setting equal text would make a screen reader announce it again.
+  if (paragraph.textContent !== text) paragraph.textContent = text;
 }
 
 async function sendDeskRequest(path, body) {
@@ -65,9 +61,11 @@ async function sendDeskRequest(path, body) {
   }
 }
 
-function showResponse(scan, { tone, resultHtml, matchesHtml }) {
-  if (scan.scanId !== latestScanId) return;
-  if (resultHtml) {
+function showResponse(scan, { tone, resultHtml, matchesHtml, refusalSummary }) {
+  if (scan.scanId !== latestScanId) {
+    if (refusalSummary) reportMissedResult(refusalSummary);
+    if (matchesHtml) reportMissedResult(`“${scan.text}” is not a badge code. Search again.`);
+  } else if (resultHtml) {
     result.innerHTML = resultHtml;
     playSound(tone);
   } else {
@@ -120,20 +118,9 @@ async function refreshActivity() {
   document.getElementById('recent-scans').innerHTML = response.recentScansHtml;
 }
 
-/** Reports the entries that turned out to be searches after their result could no longer be shown. */
-function reportUnrecordedText(text) {
-  unrecordedTexts.add(`“${text}”`);
-  const list = [...unrecordedTexts].join(', ');
-  showNotice(
-    'not-recorded',
-    `Typed while offline, but nobody was admitted: ${list}. Search again.`,
-  );
-}
-
 async function synchronize() {
   for (const scan of listFailedScans()) {
-    const response = await sendScan(scan);
-    if (response?.matchesHtml && scan.scanId !== latestScanId) reportUnrecordedText(scan.text);
+    await sendScan(scan);
     showFailedScanCount();
   }
   showFailedScanCount();

@@ -51,6 +51,14 @@
   margin-top: 0.25rem;
   font-weight: 600;
 }
+.missed-results > div {
+  flex: 1;
+  min-width: 0;
+  overflow-wrap: anywhere;
+}
+.missed-results > button {
+  align-self: start;
+}
 .recent-scans td:first-child {
   width: 14%;
   font-variant-numeric: tabular-nums;

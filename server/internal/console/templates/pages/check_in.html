@@ -22,7 +22,11 @@
   <p>Your sign-in has ended. Scans are kept on this device until you <a href="/console/sign-in?next=/console/check-in">sign in again</a>.</p>
 </div>
 <div id="unsent" class="notice warning" role="status" hidden>{{template "icon" "offline"}}<p></p></div>
-<div id="not-recorded" class="notice error" role="status" hidden>{{template "icon" "error"}}<p></p></div>
+<div id="missed-results" class="notice error missed-results" role="alert" hidden>
+  {{template "icon" "error"}}
+  <div><p>Not admitted. These answers came after the next scan:</p><ul></ul></div>
+  <button class="button small">Dismiss</button>
+</div>
 <div id="recent-scans">{{template "recentScansHtml" .Data}}</div>
 
 <template id="checking-panel">
