@@ -44,6 +44,19 @@ func TestUneditedSessionFormPublishesNothing(t *testing.T) {
 	assert.Equal(t, expected, server.loadContent())
 }
 
+func TestUneditedTitleKeepsItsLineBreak(t *testing.T) {
+	const expected = "Panel\nFiller complications"
+	server := startInstance(t)
+	server.publishEdit(func(document *content.Document) { document.Sessions[1].Title = expected })
+	form := server.signIn(organiserEmail).get(sessionFormURL)
+	_, values := form.readForm(publishLabel)
+
+	form.submitForm(publishLabel, url.Values{"hallId": {"hall-a"}}).requireStatus(http.StatusOK)
+
+	assert.Equal(t, "Panel Filler complications", values.Get("title"))
+	assert.Equal(t, expected, server.loadContent().Sessions[1].Title)
+}
+
 func TestSessionMayRunPastMidnight(t *testing.T) {
 	server := startInstance(t)
 

@@ -1,6 +1,7 @@
 package contentedit
 
 import (
+	"strings"
 	"time"
 
 	"congressagenda/internal/apperror"
@@ -12,6 +13,9 @@ const (
 	// maxOvernightDuration separates a session that runs past midnight from one with a mistyped end.
 	maxOvernightDuration = 8 * time.Hour
 )
+
+// lineBreakReplacer prepares text for a single-line input, which would delete a line break and so join two words.
+var lineBreakReplacer = strings.NewReplacer("\r\n", " ", "\r", " ", "\n", " ")
 
 // Schedule is the wall-clock time of a session in the event's time zone.
 type Schedule struct {
@@ -36,14 +40,23 @@ func GetSessionFields(session content.Session) SessionFields {
 			Start: session.StartsAt.Format(clockLayout),
 			End:   session.EndsAt.Format(clockLayout),
 		},
-		Title: session.Title, HallID: session.HallID, Room: session.Room, SpeakerIDs: session.SpeakerIDs,
+		Title: lineBreakReplacer.Replace(session.Title), Room: lineBreakReplacer.Replace(session.Room),
+		HallID: session.HallID, SpeakerIDs: session.SpeakerIDs,
 	}
 }
 
+// applyTo skips an unedited title, room or schedule, because SessionFields cannot express a line break, seconds or an
+// end several days later.
 func (f SessionFields) applyTo(session *content.Session, event content.Event) (err error) {
-	session.Title, session.HallID, session.Room, session.SpeakerIDs = f.Title, f.HallID, f.Room, f.SpeakerIDs
-	// A Schedule cannot express seconds or an end several days later, so an unedited one leaves the times unchanged.
-	if f.Schedule != GetSessionFields(*session).Schedule {
+	original := GetSessionFields(*session)
+	session.HallID, session.SpeakerIDs = f.HallID, f.SpeakerIDs
+	if f.Title != original.Title {
+		session.Title = f.Title
+	}
+	if f.Room != original.Room {
+		session.Room = f.Room
+	}
+	if f.Schedule != original.Schedule {
 		session.StartsAt, session.EndsAt, err = f.parseTimes(event)
 	}
 	return err
