@@ -52,6 +52,12 @@ func TestInvalidRowsAreSkippedOnlyByAButtonThatSaysSo(t *testing.T) {
 	assert.Contains(t, actual, "Imported: 1 added, 0 updated. Left out because of errors: 1 row.")
 }
 
+func TestUnknownStatusListsTheStatusesInWords(t *testing.T) {
+	review := startInstance(t).signIn(organiserEmail).uploadRegistrations("list.csv", "R-1,Mona Ragab,mona@example.com,maybe")
+
+	assert.Contains(t, review.getText(), "is not one of: confirmed, pending payment, cancelled.")
+}
+
 func TestUnreadableListNamesTheCauseOnce(t *testing.T) {
 	actual := startInstance(t).signIn(organiserEmail).upload("/console/registrations/previews", "list.csv", nil, nil)
 

@@ -82,16 +82,29 @@ func validate(record Record, required requirements) fieldDetails {
 		details.addf(FieldProducts, "The products are missing. Give at least one.")
 	}
 	if index := slices.IndexFunc(record.Products, IsUnknownProduct); index >= 0 {
-		details.addf(FieldProducts, "The product %.80q is not one of: congress, cadaveric_course, masterclass.",
-			record.Products[index])
+		details.addf(FieldProducts, "The product %.80q is not one of: %s.",
+			record.Products[index], listChoices(content.ProductKinds, record))
 	}
 	if record.Status == "" {
 		details.addf(FieldStatus, "The status is missing.")
 	} else if !slices.Contains(Statuses, record.Status) {
-		details.addf(FieldStatus, "The status %.80q is not one of: confirmed, pending_payment, cancelled.", record.Status)
+		details.addf(FieldStatus, "The status %.80q is not one of: %s.", record.Status, listChoices(Statuses, record))
 	}
 	details.checkText(FieldBadgeCode, "badge code", record.BadgeCode, maxBadgeCodeLength)
 	return details
+}
+
+// listChoices spells values as the source of record does: "pending_payment" in JSON, "pending payment" in a file's row.
+func listChoices[T ~string](values []T, record Record) string {
+	names := make([]string, len(values))
+	for index, value := range values {
+		names[index] = string(value)
+	}
+	choices := strings.Join(names, ", ")
+	if record.Row == 0 {
+		return choices
+	}
+	return strings.ReplaceAll(choices, "_", " ")
 }
 
 // IsUnknownProduct reports whether kind is not in content.ProductKinds.
