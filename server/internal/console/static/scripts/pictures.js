@@ -44,7 +44,12 @@ async function publishPictures(urlsByOwnerKey, successText) {
     replaceGallery(galleryHtml);
     return createNotice('success', successText);
   } catch (error) {
-    return createNotice('error', `Nothing was published. ${error.message}`);
+    // Without a response, the server may still have published.
+    const text =
+      error.status === 0
+        ? 'The server did not answer. Reload the page to see whether the change was published.'
+        : `Nothing was published. ${error.message}`;
+    return createNotice('error', text);
   }
 }
 
