@@ -15,7 +15,7 @@ import { createContext, useContext } from 'react';
  * @property {string} appVersion
  * @property {{ now: () => number }} clock Returns Unix milliseconds.
  * @property {KeyValueStorage} storage
- * @property {KeyValueStorage} secureStorage
+ * @property {KeyValueStorage & { isDeletedOnUninstall?: boolean }} secureStorage
  * @property {{ subscribe: (listener: (isOnline: boolean) => void) => () => void,
  *   openSocket: (url: string) => WebSocket }} network
  * @property {{ setTheme: (theme: 'system' | 'light' | 'dark') => void }} appearance

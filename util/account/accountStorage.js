@@ -54,8 +54,10 @@ async function deleteValues(secureStorage) {
   await retryStorageOperation(() => secureStorage.removeItem(BADGE_KEY));
 }
 
-/** @returns {Promise<'present' | 'absent' | 'unreadable'>} */
-async function getInstallMarkerStatus(storage) {
+/** @returns {Promise<'unnecessary' | 'present' | 'absent' | 'unreadable'>} */
+async function getInstallMarkerStatus({ storage, secureStorage }) {
+  // Android recreates ordinary storage when it fails to open, which must not delete the badge.
+  if (secureStorage.isDeletedOnUninstall) return 'unnecessary';
   try {
     const marker = await retryStorageOperation(() => storage.getItem(INSTALL_MARKER_KEY));
     return marker === null ? 'absent' : 'present';
@@ -65,17 +67,18 @@ async function getInstallMarkerStatus(storage) {
 }
 
 /**
- * Deletes an account that an earlier installation left behind. Rejects when secure storage fails.
+ * Deletes an account that an earlier installation left behind. Rejects when the badge is unreadable.
  * @returns {Promise<Account>}
  */
 export function readStoredAccount({ storage, secureStorage }) {
   return enqueueOperation(secureStorage, async () => {
-    if ((await getInstallMarkerStatus(storage)) === 'absent') {
+    if ((await getInstallMarkerStatus({ storage, secureStorage })) === 'absent') {
       await deleteValues(secureStorage);
       return { token: null, badge: null };
     }
     const [storedToken, badge] = await Promise.all([
-      readValue(secureStorage, TOKEN_KEY, storedTokenSchema),
+      // The badge opens without the token, which only a refresh needs.
+      readValue(secureStorage, TOKEN_KEY, storedTokenSchema).catch(() => null),
       readValue(secureStorage, BADGE_KEY, storedBadgeSchema),
     ]);
     return { token: storedToken?.token ?? null, badge };
@@ -90,7 +93,8 @@ export function writeStoredAccount({ storage, secureStorage }, { token, badge })
   return enqueueOperation(secureStorage, async () => {
     await writeValue(secureStorage, BADGE_KEY, badge);
     await writeValue(secureStorage, TOKEN_KEY, { token });
-    if ((await getInstallMarkerStatus(storage)) !== 'present') {
+    const markerStatus = await getInstallMarkerStatus({ storage, secureStorage });
+    if (markerStatus === 'absent' || markerStatus === 'unreadable') {
       await retryStorageOperation(() => storage.setItem(INSTALL_MARKER_KEY, 'true'));
     }
   });

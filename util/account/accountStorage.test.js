@@ -44,3 +44,28 @@ test('a written account reads back unchanged', async () => {
 
   expect(await readStoredAccount(storages)).toEqual(LARGEST_ACCOUNT);
 });
+
+test('the loss of ordinary storage keeps an account that an uninstall would have deleted', async () => {
+  const storages = createStorages();
+  storages.secureStorage.isDeletedOnUninstall = true;
+  await writeStoredAccount(storages, LARGEST_ACCOUNT);
+
+  storages.storage.values.clear();
+
+  expect(await readStoredAccount(storages)).toEqual(LARGEST_ACCOUNT);
+});
+
+test('the badge is read when only the token is unreadable', async () => {
+  jest.useFakeTimers();
+  const storages = createStorages();
+  await writeStoredAccount(storages, LARGEST_ACCOUNT);
+  storages.secureStorage.getItem.mockImplementation(async (key) => {
+    if (key === 'account.token') throw new Error('decryption failed');
+    return storages.secureStorage.values.get(key);
+  });
+
+  const accountPromise = readStoredAccount(storages);
+  await jest.runAllTimersAsync();
+
+  expect(await accountPromise).toEqual({ token: null, badge: LARGEST_ACCOUNT.badge });
+});
