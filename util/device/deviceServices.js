@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Image } from 'expo-image';
-import { openURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Appearance, Share } from 'react-native';
 
 import { calendar } from './calendar';
 import { display } from './display';
+import { links } from './links';
 import { NativeMap } from './NativeMap';
 import { createNetwork } from './network';
 import { secureStorage } from './secureStorage';
@@ -31,7 +31,7 @@ export function createDeviceServices(apiUrl) {
       setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     },
     display,
-    links: { open: openURL },
+    links,
     browser: { open: openBrowserAsync },
     calendar,
     sharing: { shareText: (message) => Share.share({ message }) },
