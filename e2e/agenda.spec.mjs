@@ -110,3 +110,33 @@ test('the list is where it was left after a session and another tab', async ({ o
 
   await expect.poll(async () => (await session.boundingBox()).y).toBeCloseTo(previousTop, -1);
 });
+
+test('on an event day a hall filter keeps the current slot at the top', async ({
+  openApp,
+  page,
+}) => {
+  await openApp('/agenda', { now: '2026-12-04T13:05:00+02:00' });
+  await expect(getHeading(page, '13:00')).toBeInViewport();
+  const { y: listTop } = await getHeading(page, '13:00').boundingBox();
+
+  await getRadio(page, 'Lotus Room').click();
+
+  await expect(getSessionButtons(page).filter({ hasNotText: 'Lotus Room' })).toHaveCount(0);
+  await expect
+    .poll(async () => (await getHeading(page, '13:00').boundingBox()).y)
+    .toBeCloseTo(listTop, -1);
+});
+
+test('the other day opens at its top, and today at its current slot', async ({ openApp, page }) => {
+  await openApp('/agenda', { now: '2026-12-04T13:05:00+02:00' });
+  await expect(getHeading(page, '13:00')).toBeInViewport();
+  const { y: listTop } = await getHeading(page, '13:00').boundingBox();
+
+  await getRadio(page, 'Day 2 · Sat 5 Dec').click();
+  await expect(getHeading(page, '09:00')).toBeInViewport();
+  await getRadio(page, 'Day 1 · Fri 4 Dec').click();
+
+  await expect
+    .poll(async () => (await getHeading(page, '13:00').boundingBox()).y)
+    .toBeCloseTo(listTop, -1);
+});

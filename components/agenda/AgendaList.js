@@ -19,6 +19,7 @@ export default function AgendaList({ day, sessions, hall, onShowAllHalls }) {
   return (
     <SessionList
       rows={rows}
+      anchorsVisibleRow
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       emptyState={
         hall && (

@@ -10,7 +10,7 @@ import SpeakerRow from './SpeakerRow';
 const getSpeakerId = (speaker) => speaker.id;
 
 /** `speakers` in one column, or two on a tablet. */
-export default function FacultyList({ speakers, emptyState }) {
+export default function FacultyList({ speakers, ...props }) {
   const { colors } = useTheme();
   const columnCount = useIsTablet() ? 2 : 1;
 
@@ -33,8 +33,8 @@ export default function FacultyList({ speakers, emptyState }) {
       numColumns={columnCount}
       keyExtractor={getSpeakerId}
       renderItem={renderSpeaker}
-      emptyState={emptyState}
       refreshControl={<SyncRefreshControl />}
+      {...props}
     />
   );
 }

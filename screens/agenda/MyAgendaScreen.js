@@ -22,8 +22,6 @@ export default function MyAgendaScreen() {
       <SessionList
         rows={rows}
         renderSession={renderSession}
-        // Undo puts a row back above the others, and it must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
         emptyState={
           <StatusView
             icon={Star}

@@ -19,8 +19,6 @@ export default function NotesScreen() {
         data={notes}
         keyExtractor={getSessionId}
         renderItem={renderNote}
-        // Undo puts a row back above the others, and it must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
         emptyState={
           <StatusView
             icon={NotebookPen}

@@ -45,7 +45,7 @@ export default function SessionSearchScreen() {
         />
       }
     >
-      <SessionList key={query} rows={rows} emptyState={emptyState} />
+      <SessionList resetKey={query} rows={rows} emptyState={emptyState} />
     </Screen>
   );
 }

@@ -71,7 +71,7 @@ export default function FacultyScreen() {
       }
     >
       <FacultyList
-        key={`${scope} ${query}`}
+        resetKey={`${scope} ${query}`}
         speakers={speakers}
         emptyState={<NoSpeakers query={query} scope={scope} />}
       />
