@@ -45,16 +45,25 @@ func (h *console) authenticate(c *fiber.Ctx) (signIn, error) {
 func (h *console) requireSession(c *fiber.Ctx) error {
 	current, err := h.authenticate(c)
 	if errors.Is(err, auth.ErrInvalidToken) && !c.XHR() {
-		if c.Path() == checkInPath {
-			return redirect(c, signInPath+"?next="+checkInPath)
-		}
-		return redirect(c, signInPath)
+		return redirect(c, getSignInURL(c))
 	}
 	if err != nil {
 		return err
 	}
 	c.Locals(signInKey{}, current)
 	return c.Next()
+}
+
+// getSignInURL returns the redirect target of a request that has no session.
+func getSignInURL(c *fiber.Ctx) string {
+	switch {
+	case c.Path() == checkInPath:
+		return signInPath + "?next=" + checkInPath
+	case !fiber.IsMethodSafe(c.Method()) && c.Path() != logOutPath:
+		return signInPath + "?unsaved=true"
+	default:
+		return signInPath
+	}
 }
 
 func requireOrganiser(c *fiber.Ctx) error {

@@ -93,6 +93,27 @@ func TestSignInLasts72Hours(t *testing.T) {
 	assert.Equal(t, signInURL, client.get("/console").url)
 }
 
+func TestFormSubmittedAfterTheSignInExpiredIsReportedAsUnsaved(t *testing.T) {
+	server := startInstance(t)
+	form := server.signIn(organiserEmail).get("/console/registrations/new")
+	server.clock.Advance(auth.ConsoleTokenLifetime)
+
+	actual := form.submitForm("Add registration", url.Values{"fullName": {"Dr Mona Ragab"}})
+
+	assert.Contains(t, actual.getText(), "your last change was not saved")
+}
+
+func TestLoggingOutAfterTheSignInExpiredReportsNoUnsavedChange(t *testing.T) {
+	server := startInstance(t)
+	startPage := server.signIn(organiserEmail).get("/console")
+	server.clock.Advance(auth.ConsoleTokenLifetime)
+
+	actual := startPage.submitForm("Log out", nil)
+
+	assert.Equal(t, signInURL, actual.url)
+	assert.NotContains(t, actual.getText(), "not saved")
+}
+
 func TestLoggingOutInvalidatesACopyOfTheCookieOnEveryInstance(t *testing.T) {
 	server := startInstance(t)
 	client := server.signIn(organiserEmail)

@@ -15,6 +15,7 @@ import (
 const (
 	rootPath          = "/console"
 	signInPath        = rootPath + "/sign-in"
+	logOutPath        = rootPath + "/log-out"
 	checkInPath       = rootPath + "/check-in"
 	programmePath     = rootPath + "/programme"
 	sessionsPath      = programmePath + "/sessions"

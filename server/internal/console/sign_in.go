@@ -20,6 +20,8 @@ type signInForm struct {
 	Code  string
 	// Next is the path to open after the sign-in.
 	Next string
+	// HasUnsavedChange is true after a form was refused because the session had ended.
+	HasUnsavedChange bool
 }
 
 // readSignInForm accepts only the desk as Next, so the form cannot redirect to another site.
@@ -36,6 +38,7 @@ func (h *console) showSignIn(c *fiber.Ctx) error {
 	if _, err := h.authenticate(c); err == nil {
 		return redirect(c, form.Next)
 	}
+	form.HasUnsavedChange = c.QueryBool("unsaved")
 	return h.render(c, signInPage, form)
 }
 
