@@ -19,6 +19,8 @@ type registrationForm struct {
 	RegistrationID string
 	// Stored is nil for a new registration.
 	Stored *registration.Registration
+	// Original holds the values with which the form of a stored registration was first opened.
+	Original registration.Fields
 }
 
 // ListProductOptions returns a checkbox for each product.
@@ -47,15 +49,5 @@ func readRegistrationFields(c *fiber.Ctx, prefix string) registration.Fields {
 		Category: c.FormValue(prefix + "category"),
 		Products: readFormValues[content.ProductKind](c, prefix+"products"),
 		Status:   registration.Status(c.FormValue(prefix + "status")),
-	}
-}
-
-func mergeRegistrationFields(original, submitted, current registration.Fields) registration.Fields {
-	return registration.Fields{
-		FullName: mergeField(original.FullName, submitted.FullName, current.FullName),
-		Email:    mergeField(original.Email, submitted.Email, current.Email),
-		Category: mergeField(original.Category, submitted.Category, current.Category),
-		Products: mergeField(original.Products, submitted.Products, current.Products),
-		Status:   mergeField(original.Status, submitted.Status, current.Status),
 	}
 }

@@ -80,7 +80,7 @@ func (h *console) showRegistrationForm(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return h.render(c, registrationFormPage, registrationForm{Stored: &stored, Fields: stored.Fields})
+	return h.render(c, registrationFormPage, registrationForm{Stored: &stored, Original: stored.Fields, Fields: stored.Fields})
 }
 
 // correctRegistration changes only the edited fields, so it keeps a payment that arrived while the form was open.
@@ -89,9 +89,9 @@ func (h *console) correctRegistration(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	fields := mergeRegistrationFields(readRegistrationFields(c, "original."), readRegistrationFields(c, ""), stored.Fields)
-	if _, err := h.Registrations.Correct(c.UserContext(), stored.RegistrationID, fields); err != nil {
-		return renderWithError(c, registrationFormPage, registrationForm{Stored: &stored, Fields: fields}, err)
+	form := registrationForm{Stored: &stored, Original: readRegistrationFields(c, "original."), Fields: readRegistrationFields(c, "")}
+	if _, err := h.Registrations.Correct(c.UserContext(), stored.RegistrationID, form.Original, form.Fields); err != nil {
+		return renderWithError(c, registrationFormPage, form, err)
 	}
 	return h.redirectWithFlash(c, getRegistrationURL("edit", stored.RegistrationID), "Saved.")
 }

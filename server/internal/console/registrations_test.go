@@ -121,6 +121,19 @@ func TestCorrectionKeepsAPaymentThatArrivedMeanwhile(t *testing.T) {
 	assert.Equal(t, expected, server.loadAttendee())
 }
 
+func TestCorrectionResubmittedAfterAnErrorKeepsAConcurrentPayment(t *testing.T) {
+	server := startInstance(t)
+	server.putAttendee(setPendingPayment)
+	form := server.signIn(organiserEmail).get(attendeeURL)
+	expected := server.putAttendee()
+	expected.Email = "n.hassan@example.com"
+	refusal := form.submitForm("Save changes", url.Values{"email": {"n.hassan@example"}}).requireStatus(http.StatusUnprocessableEntity)
+
+	refusal.submitForm("Save changes", url.Values{"email": {expected.Email}})
+
+	assert.Equal(t, expected, server.loadAttendee())
+}
+
 func TestResetLetsAnAttendeeRequestACodeAtOnce(t *testing.T) {
 	server := startInstance(t)
 	server.putAttendee()

@@ -144,7 +144,7 @@ func TestStaleImportKeepsCorrectionWithWarning(t *testing.T) {
 	stale := newNadiaFields()
 	stale.Status = registration.StatusPendingPayment
 	importList(t, service, newList(stale), registration.ImportOptions{})
-	_, err := service.Correct(t.Context(), "R-1", newNadiaFields())
+	_, err := service.Correct(t.Context(), "R-1", stale, newNadiaFields())
 	require.NoError(t, err)
 
 	report := importList(t, service, newList(stale), registration.ImportOptions{})

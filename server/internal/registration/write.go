@@ -66,15 +66,16 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 	})
 }
 
-// Correct changes a registration from the console. The changed fields survive a Put or Import that repeats its
+// Correct changes a registration from the console. It writes only the fields in which edited differs from original,
+// so it keeps a concurrent update of any other field. The written fields survive a Put or Import that repeats its
 // previous values. It returns ErrInvalid, ErrNotFound or ErrBadgeCodeConflict.
-func (s *Service) Correct(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
-	record := Record{RegistrationID: registrationID, Fields: fields}
+func (s *Service) Correct(ctx context.Context, registrationID string, original, edited Fields) (Registration, error) {
+	record := Record{RegistrationID: registrationID, Fields: edited}
 	return s.save(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		if stored == nil {
 			return nil, ErrNotFound
 		}
-		return applyCorrection(stored, record.Fields), nil
+		return applyCorrection(stored, mergeFields(stored.Fields, normalizeFields(original), record.Fields)), nil
 	})
 }
 

@@ -118,7 +118,7 @@ func TestCorrectionSurvivesStalePut(t *testing.T) {
 	stale := registrationtest.NewFields("Dr Nadia Hassan", "nadai@example.com")
 	stale.Status = registration.StatusPendingPayment
 	registrationtest.Put(t, service, "R-1", stale)
-	corrected, err := service.Correct(t.Context(), "R-1", newNadiaFields())
+	corrected, err := service.Correct(t.Context(), "R-1", stale, newNadiaFields())
 	require.NoError(t, err)
 
 	actual := registrationtest.Put(t, service, "R-1", stale)
@@ -132,7 +132,7 @@ func TestPutWithNewValueReplacesOnlyThatCorrection(t *testing.T) {
 	source := registrationtest.NewFields("Dr Nadia Hassan", "nadai@example.com")
 	source.Status = registration.StatusPendingPayment
 	registrationtest.Put(t, service, "R-1", source)
-	_, err := service.Correct(t.Context(), "R-1", newNadiaFields())
+	_, err := service.Correct(t.Context(), "R-1", source, newNadiaFields())
 	require.NoError(t, err)
 
 	source.Status = registration.StatusCancelled
@@ -142,8 +142,24 @@ func TestPutWithNewValueReplacesOnlyThatCorrection(t *testing.T) {
 	assert.Equal(t, "nadia@example.com", actual.Email)
 }
 
+func TestCorrectKeepsConcurrentUpdateOfUneditedField(t *testing.T) {
+	service := newService(t)
+	original := newNadiaFields()
+	original.Status = registration.StatusPendingPayment
+	registrationtest.Put(t, service, "R-1", original)
+	edited := original
+	edited.Email = "n.hassan@example.com"
+	expected := registrationtest.Put(t, service, "R-1", newNadiaFields())
+	expected.Email = edited.Email
+
+	actual, err := service.Correct(t.Context(), "R-1", original, edited)
+
+	require.NoError(t, err)
+	assert.Equal(t, expected, actual)
+}
+
 func TestCorrectRefusesUnknownRegistration(t *testing.T) {
-	_, err := newService(t).Correct(t.Context(), "R-1", newNadiaFields())
+	_, err := newService(t).Correct(t.Context(), "R-1", newNadiaFields(), newNadiaFields())
 
 	assert.ErrorIs(t, err, registration.ErrNotFound)
 }

@@ -16,13 +16,13 @@
   {{with $.GetFieldError "badgeCode"}}{{template "notice" createMap "Tone" "error" "Text" .}}{{end}}
   <form class="card stack form" method="post">
     {{template "csrfField" $}}
-    {{with .Stored}}
+    {{if .Stored}}{{with .Original}}
     <input type="hidden" name="original.fullName" value="{{.FullName}}">
     <input type="hidden" name="original.email" value="{{.Email}}">
     <input type="hidden" name="original.category" value="{{.Category}}">
     <input type="hidden" name="original.status" value="{{.Status}}">
     {{range .Products}}<input type="hidden" name="original.products" value="{{.}}">{{end}}
-    {{end}}
+    {{end}}{{end}}
     {{template "textField" createMap "View" $ "Name" "fullName" "Label" "Full name" "Value" .FullName "IsRequired" true}}
     {{template "textField" createMap "View" $ "Name" "email" "Label" "Email" "Value" .Email "Type" "email" "Hint" "They sign in to the app with it. Without one, they check in by name."}}
     {{template "textField" createMap "View" $ "Name" "category" "Label" "Category" "Value" .Category "Hint" "Shown on the badge, such as Physician or Resident."}}
