@@ -1,6 +1,10 @@
 package apperror
 
-import "fmt"
+import (
+	"fmt"
+	"slices"
+	"strings"
+)
 
 // MaxDetailCount is the maximum number of details in one response.
 const MaxDetailCount = 100
@@ -17,6 +21,15 @@ type Detail struct {
 	Row int `json:"row,omitempty"`
 	// Column is the column's header text.
 	Column string `json:"column,omitempty"`
+}
+
+// FormatLocation returns "Sessions, row 14, Start" without the parts that the detail lacks.
+func (d Detail) FormatLocation() string {
+	parts := []string{d.Sheet, "", d.Column}
+	if d.Row != 0 {
+		parts[1] = fmt.Sprintf("row %d", d.Row)
+	}
+	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), ", ")
 }
 
 // Collector keeps the first MaxDetailCount details that are added to it. The zero value is ready to use.

@@ -40,3 +40,15 @@ func TestEmptyCollectorHasNoError(t *testing.T) {
 
 	assert.NoError(t, collector.Err("invalid", "Invalid."))
 }
+
+func TestFormatLocationOmitsAbsentParts(t *testing.T) {
+	for expected, detail := range map[string]apperror.Detail{
+		"Sessions, row 14, Start": {Sheet: "Sessions", Row: 14, Column: "Start"},
+		"Sessions, row 14":        {Sheet: "Sessions", Row: 14},
+		"row 14, Start":           {Row: 14, Column: "Start"},
+		"Sessions":                {Sheet: "Sessions"},
+		"":                        {Path: "sessions[3].endsAt"},
+	} {
+		assert.Equal(t, expected, detail.FormatLocation())
+	}
+}

@@ -1,7 +1,6 @@
 package console
 
 import (
-	"fmt"
 	"html/template"
 	"slices"
 	"strings"
@@ -10,7 +9,6 @@ import (
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
 
-	"congressagenda/internal/apperror"
 	"congressagenda/internal/content"
 	"congressagenda/internal/files"
 	"congressagenda/internal/httpapi"
@@ -53,7 +51,6 @@ var templateFunctions = template.FuncMap{
 	"formatCount":      formatCount,
 	"formatDate":       formatDate,
 	"formatDateTime":   formatDateTime,
-	"formatLocation":   formatLocation,
 	"formatNumber":     formatNumber,
 	"formatProducts":   formatProducts,
 	"getMaxUploadSize": func() int { return httpapi.MaxUploadSize },
@@ -103,13 +100,4 @@ func formatProducts(products registration.Products) string {
 		labels[index] = productLabels[kind]
 	}
 	return strings.Join(labels, ", ")
-}
-
-// formatLocation returns "Sessions, row 14, Start" without the parts that detail lacks.
-func formatLocation(detail apperror.Detail) string {
-	parts := []string{detail.Sheet, "", detail.Column}
-	if detail.Row != 0 {
-		parts[1] = fmt.Sprintf("row %d", detail.Row)
-	}
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), ", ")
 }

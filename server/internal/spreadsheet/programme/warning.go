@@ -15,14 +15,11 @@ type Warning struct {
 
 // FormatLocation returns "Sessions, rows 14 and 22", "Sessions, row 14" or "Sessions".
 func (warning Warning) FormatLocation() string {
-	switch {
-	case warning.RelatedRow != 0:
+	if warning.RelatedRow != 0 {
 		return fmt.Sprintf("%s, rows %d and %d", warning.Sheet,
 			min(warning.Row, warning.RelatedRow), max(warning.Row, warning.RelatedRow))
-	case warning.Row != 0:
-		return fmt.Sprintf("%s, row %d", warning.Sheet, warning.Row)
 	}
-	return warning.Sheet
+	return apperror.Detail{Sheet: warning.Sheet, Row: warning.Row}.FormatLocation()
 }
 
 // ToDetail returns the warning with its related row named in the message.

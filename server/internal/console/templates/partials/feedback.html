@@ -13,7 +13,7 @@
 {{/* The argument is a list of apperror.Detail. */}}
 {{define "detailList"}}
 <ul class="card detail-list">
-  {{range $detail := .}}<li>{{with formatLocation $detail}}<strong>{{.}}</strong>{{end}} <span>{{.Message}}</span></li>{{end}}
+  {{range .}}<li>{{with .FormatLocation}}<strong>{{.}}</strong>{{end}} <span>{{.Message}}</span></li>{{end}}
 </ul>
 {{end}}
 
