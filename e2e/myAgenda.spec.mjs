@@ -65,6 +65,24 @@ test('a swipe removes the star, and Undo restores it', async ({ openApp, page })
   await expect(getSessionButton(page, LIP_TITLE)).toBeVisible();
 });
 
+test('a swipe with a mouse removes the star without opening the session', async ({
+  openApp,
+  page,
+}) => {
+  await starSessions({ page, openApp }, ['lip-rejuvenation']);
+  await openApp('/my-agenda');
+  const { x, y, width, height } = await getSessionButton(page, LIP_TITLE).boundingBox();
+
+  await page.mouse.move(x + 0.7 * width, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 0.2 * width, y + height / 2, { steps: SWIPE_STEP_COUNT });
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await expect(getScreenText(page, 'Your agenda is empty')).toBeVisible();
+  await expect(getHeading(page, LIP_TITLE)).toHaveCount(0);
+});
+
 test('a rescheduled session is tagged Updated until it is opened', async ({
   api,
   openApp,

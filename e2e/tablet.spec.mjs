@@ -6,6 +6,12 @@ const ORIENTATIONS = {
   landscape: { width: 1180, height: 820 },
 };
 
+function countLeftEdges(locator) {
+  return locator.evaluateAll(
+    (rows) => new Set(rows.map((row) => row.getBoundingClientRect().left)).size,
+  );
+}
+
 for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
   test.describe(`a tablet in ${orientation}`, () => {
     test.use({ viewport });
@@ -24,11 +30,18 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
       const speakers = page.getByRole('button', { name: /^(Dr|Prof\.) / });
       await expect(speakers.nth(3)).toBeVisible();
 
-      const leftEdges = await speakers.evaluateAll((rows) =>
-        rows.map((row) => row.getBoundingClientRect().left),
-      );
+      expect(await countLeftEdges(speakers)).toBe(2);
+    });
 
-      expect(new Set(leftEdges).size).toBe(2);
+    test('Faculty keeps its columns aligned after a search', async ({ openApp, page }) => {
+      await openApp('/faculty');
+      const speakers = page.getByRole('button', { name: /^(Dr|Prof\.) / });
+      await expect(speakers.nth(3)).toBeVisible();
+
+      await page.getByRole('searchbox').fill('dermatolog');
+      await expect(page.getByRole('button', { name: /^Prof\. Adel Ramzy/ })).toHaveCount(0);
+
+      expect(await countLeftEdges(speakers)).toBe(2);
     });
 
     test('the hall grid fills the width', async ({ openApp, page }) => {

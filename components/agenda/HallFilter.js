@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContentPadding } from '../ui/layout';
 import Text from '../ui/Text';
-import { RADIUS, TOUCH_TARGET, useTheme } from '../ui/theme';
+import { PINNED_MAX_FONT_SCALE, RADIUS, TOUCH_TARGET, useTheme } from '../ui/theme';
 import Touchable from '../ui/Touchable';
 import HallDot from './HallDot';
 
@@ -27,7 +27,13 @@ function HallChip({ hall, isSelected, onPress }) {
             <HallDot hall={hall} />
           </View>
         )}
-        <Text variant="captionStrong" color={isSelected ? 'background' : 'text'}>
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'background' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -58,7 +64,7 @@ export default function HallFilter({ halls, selectedHallId, onChange }) {
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: 8 },
-  touchArea: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  touchArea: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 6 },
   chip: {
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     borderRadius: RADIUS.pill,
   },
+  label: { maxWidth: 200 },
   dotBackground: { padding: 2, margin: -2, borderRadius: RADIUS.pill },
 });

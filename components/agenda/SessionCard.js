@@ -16,6 +16,7 @@ import StarButton from './StarButton';
  * @param {object} props
  * @param {import('../../util/agenda/programme').ProgrammeSession} props.session
  * @param {{ label: string, icon?: any, tone?: string }[]} [props.tags] Shown before the type's tag.
+ * @param {object} [props.warningTag] Shown after the type's tag.
  * @param {boolean} [props.showsWeekday]
  * @param {boolean} [props.offersUndo] Offers Undo when the star is removed.
  * @param {object} [props.linkProps] Extra props for the card's button.
@@ -23,13 +24,15 @@ import StarButton from './StarButton';
 export default function SessionCard({
   session,
   tags = [],
+  warningTag,
   showsWeekday = false,
   offersUndo = false,
   linkProps,
   children,
 }) {
   const weekday = showsWeekday ? `${formatWeekday(session.startsAt)} ` : '';
-  const allTags = session.type === 'lecture' ? tags : [...tags, getSessionType(session)];
+  const typeTag = session.type !== 'lecture' && getSessionType(session);
+  const allTags = [...tags, typeTag, warningTag].filter(Boolean);
 
   return (
     <Card>

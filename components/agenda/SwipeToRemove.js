@@ -6,11 +6,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import Text from '../ui/Text';
-import { ANIMATION_MS, RADIUS, useTheme } from '../ui/theme';
+import { ANIMATION_MS, PINNED_MAX_FONT_SCALE, RADIUS, useTheme } from '../ui/theme';
 
 const ACTION_WIDTH = 96;
 
-/** A swipe to the left collapses the row and then calls `onRemove`. */
+/** A swipe to the left collapses the row and then calls `onRemove`. `children(isSwiping)` is the row. */
 export default function SwipeToRemove({ onRemove, children }) {
   const { colors } = useTheme();
   const windowWidth = useWindowDimensions().width;
@@ -29,7 +29,7 @@ export default function SwipeToRemove({ onRemove, children }) {
   const renderAction = () => (
     <View aria-hidden style={styles.action}>
       <StarOff size={22} color={colors.error} />
-      <Text variant="captionStrong" color="error" maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" color="error" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
         Remove
       </Text>
     </View>
@@ -50,8 +50,7 @@ export default function SwipeToRemove({ onRemove, children }) {
         onSwipeableWillOpen={collapseRow}
         containerStyle={[styles.container, { backgroundColor: colors.errorContainer }]}
       >
-        {/* The release of a swipe must not count as a press. */}
-        <View style={isSwiping && styles.inert}>{children}</View>
+        {children(isSwiping)}
       </ReanimatedSwipeable>
     </Animated.View>
   );
@@ -60,6 +59,5 @@ export default function SwipeToRemove({ onRemove, children }) {
 const styles = StyleSheet.create({
   // One point rounder than the card, so that no red edge shows at its corners.
   container: { borderRadius: RADIUS.card + 1, overflow: 'visible' },
-  inert: { pointerEvents: 'none' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 4 },
 });

@@ -41,7 +41,6 @@ export default function CodeField({ code, hasError, onChange }) {
         value={code}
         selection={{ start: code.length, end: code.length }}
         autoFocus={isScreenFocused}
-        caretHidden
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
         onChangeText={(text) => onChange(parseCodeInput(text, code))}

@@ -14,6 +14,7 @@ import CodeField from './CodeField';
 import FieldError from './FieldError';
 import MissingCodeHelp from './MissingCodeHelp';
 import ResendButton from './ResendButton';
+import SignInFailureNotice from './SignInFailureNotice';
 import SignInForm from './SignInForm';
 import { useCodeRequest } from './useCodeRequest';
 import { useSignInRequest } from './useSignInRequest';
@@ -89,7 +90,6 @@ export default function CodeStep({ email, initialDelivery, onVerified, onLocked,
           </Text>
         </>
       }
-      hasFailed={verification.hasFailed || resend.hasFailed}
     >
       <CodeField code={code} hasError={errorMessage !== null} onChange={changeCode} />
       <FieldError message={errorMessage} isCentered />
@@ -98,6 +98,7 @@ export default function CodeStep({ email, initialDelivery, onVerified, onLocked,
         isLoading={verification.isPending}
         onPress={() => submitCode(code)}
       />
+      <SignInFailureNotice hasFailed={verification.hasFailed || resend.hasFailed} />
       {delivery.isRateLimited && (
         <Notice
           icon={Hourglass}

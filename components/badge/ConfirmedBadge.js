@@ -23,6 +23,7 @@ export default function ConfirmedBadge({ badge }) {
           variant="captionStrong"
           color="heroAccent"
           isCentered
+          numberOfLines={2}
           maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         >
           {eventName ?? 'Congress badge'}

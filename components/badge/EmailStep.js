@@ -10,6 +10,7 @@ import TextField from '../ui/TextField';
 import WrapRow from '../ui/WrapRow';
 import FieldError from './FieldError';
 import RegistrationButton from './RegistrationButton';
+import SignInFailureNotice from './SignInFailureNotice';
 import SignInForm from './SignInForm';
 import { useCodeRequest } from './useCodeRequest';
 
@@ -40,7 +41,6 @@ export default function EmailStep({ initialEmail, onCodeSent }) {
       icon={QrCode}
       title="Get your badge"
       message="Enter the email you registered with and we'll send you a six-digit code."
-      hasFailed={hasFailed}
     >
       <View style={styles.field}>
         <Text aria-hidden variant="captionStrong">
@@ -64,6 +64,7 @@ export default function EmailStep({ initialEmail, onCodeSent }) {
         <FieldError message={isInvalid && INVALID_EMAIL_MESSAGE} />
       </View>
       <Button label="Send code" isLoading={isPending} onPress={submitEmail} />
+      <SignInFailureNotice hasFailed={hasFailed} />
       <WrapRow style={styles.registration}>
         <Text color="textMuted">Not registered yet?</Text>
         <RegistrationButton label="Register" variant="text" />

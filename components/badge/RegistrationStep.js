@@ -61,7 +61,7 @@ export default function RegistrationStep({ email, token, onFetched, onChangeEmai
       <StatusScreen
         icon={CloudOff}
         title="Couldn't get your badge"
-        message="Your code was accepted, so you don't need a new one. At the venue, the desk can also find you by name."
+        message="Your code was accepted. Check your connection and retry from this screen. At the venue, the desk can also find you by name."
       >
         <Button label="Retry" icon={RefreshCw} onPress={loadRegistration} />
       </StatusScreen>

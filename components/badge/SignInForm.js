@@ -1,10 +1,6 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../../util/state/deviceSlice';
 import IconTile from '../ui/IconTile';
-import Notice from '../ui/Notice';
 import Screen from '../ui/Screen';
 import ScrollArea from '../ui/ScrollArea';
 import Text from '../ui/Text';
@@ -12,21 +8,15 @@ import NarrowColumn from './NarrowColumn';
 
 /** In a shorter window the icon would push the field under the keyboard. */
 const ICON_MIN_WINDOW_HEIGHT = 740;
-const DESK_HINT = 'At the venue, the desk can find you by name.';
 
-/** The layout of the email and code steps. `hasFailed` says that the last request failed. */
-export default function SignInForm({ icon, title, message, hasFailed, children }) {
-  const isOnline = useSelector(selectIsOnline);
+/** The layout of the email and code steps. */
+export default function SignInForm({ icon, title, message, children }) {
   const hasIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
-  const problem = isOnline ? "Can't sign in?" : 'Signing in needs an internet connection.';
 
   return (
     <Screen>
       <ScrollArea>
         <NarrowColumn>
-          {(!isOnline || hasFailed) && (
-            <Notice icon={WifiOff} tone="warning" message={`${problem} ${DESK_HINT}`} />
-          )}
           <View style={styles.introduction}>
             {hasIcon && (
               <View style={styles.icon}>

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import SyncRefreshControl from '../content/SyncRefreshControl';
-import { useIsTablet } from '../ui/layout';
+import { useIsNarrow, useIsTablet } from '../ui/layout';
 import List from '../ui/List';
 import { useTheme } from '../ui/theme';
 import SpeakerRow from './SpeakerRow';
@@ -13,6 +13,7 @@ const getSpeakerId = (speaker) => speaker.id;
 export default function FacultyList({ speakers, ...props }) {
   const { colors } = useTheme();
   const columnCount = useIsTablet() ? 2 : 1;
+  const isNarrow = useIsNarrow() || columnCount > 1;
 
   const renderSpeaker = useCallback(
     ({ item: speaker, index }) => (
@@ -20,16 +21,18 @@ export default function FacultyList({ speakers, ...props }) {
         {index >= columnCount && (
           <View style={[styles.divider, { backgroundColor: colors.outline }]} />
         )}
-        <SpeakerRow speaker={speaker} />
+        <SpeakerRow speaker={speaker} isNarrow={isNarrow} />
       </View>
     ),
-    [colors, columnCount],
+    [colors, columnCount, isNarrow],
   );
 
   return (
     <List
       key={columnCount}
       data={speakers}
+      // FlashList does not re-render a row when only its index changes, as it does after a search.
+      extraData={speakers}
       numColumns={columnCount}
       keyExtractor={getSpeakerId}
       renderItem={renderSpeaker}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ListRow from '../ui/ListRow';
 import SpeakerAvatar from './SpeakerAvatar';
 
-export default function SpeakerRow({ speaker }) {
+function SpeakerRow({ speaker, isNarrow }) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -12,11 +13,14 @@ export default function SpeakerRow({ speaker }) {
       title={speaker.fullName}
       subtitle={speaker.title}
       trailingText={speaker.country}
+      isNarrow={isNarrow}
       onPress={() => navigation.navigate('Speaker', { id: speaker.id })}
       style={styles.row}
     />
   );
 }
+
+export default memo(SpeakerRow);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 8 },

@@ -10,6 +10,7 @@ import SyncRefreshControl from '../content/SyncRefreshControl';
 import HallLabels from './HallLabels';
 import SessionBlock from './SessionBlock';
 import { GUTTER_WIDTH, HourLines, NowLine } from './TimeLines';
+import { useGridFontScale } from './useGridFontScale';
 
 const EDGE_PADDING = 12;
 /** Blocks are mounted up to this far outside the window, and re-evaluated in steps of this size. */
@@ -24,12 +25,13 @@ function roundOffset(offset) {
 /** One day's `sessions` in a column per hall. On the current day it opens at the current time. */
 export default function HallGrid({ halls, sessions }) {
   const window = useWindowDimensions();
+  const fontScale = useGridFontScale();
   const insets = useSafeAreaInsets();
   const nowMs = useNow();
   const availableWidth = window.width - insets.left - insets.right - GUTTER_WIDTH - EDGE_PADDING;
   const { scale, columns, blocks, width } = useMemo(
-    () => createGridLayout({ halls, sessions, availableWidth, fontScale: window.fontScale }),
-    [availableWidth, halls, sessions, window.fontScale],
+    () => createGridLayout({ halls, sessions, availableWidth, fontScale }),
+    [availableWidth, fontScale, halls, sessions],
   );
   const isNowInGrid = scale.startMs <= nowMs && nowMs <= scale.endMs;
 

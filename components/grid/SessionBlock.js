@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectIsStarred } from '../../util/state/personalSlice';
@@ -8,6 +8,7 @@ import { formatTimeRange } from '../../util/time/format';
 import SessionLink from '../agenda/SessionLink';
 import Text from '../ui/Text';
 import { RADIUS, useTheme } from '../ui/theme';
+import { GRID_MAX_FONT_SCALE, useGridFontScale } from './useGridFontScale';
 
 const MARGIN = 2;
 const BORDER_WIDTH = 1.5;
@@ -16,7 +17,7 @@ const LINE_HEIGHT = 16;
 
 function SessionBlock({ block: { session, top, left, width, height } }) {
   const { colors, tones, getAccent } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useGridFontScale();
   const isStarred = useSelector((state) => selectIsStarred(state, session.id));
   const { color, backgroundColor } =
     session.type === 'break' ? tones.neutral : getAccent(session.hall.colorIndex);
@@ -36,12 +37,23 @@ function SessionBlock({ block: { session, top, left, width, height } }) {
           ]}
         >
           <View style={styles.timeRow}>
-            <Text variant="tag" isTabular numberOfLines={1} style={{ color }}>
+            <Text
+              variant="tag"
+              isTabular
+              numberOfLines={1}
+              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+              style={{ color }}
+            >
               {formatTimeRange(session)}
             </Text>
             {isStarred && <Star size={13} color={color} fill={color} />}
           </View>
-          <Text variant="captionStrong" numberOfLines={titleLineCount} style={styles.title}>
+          <Text
+            variant="captionStrong"
+            numberOfLines={titleLineCount}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {session.title}
           </Text>
         </SessionLink>

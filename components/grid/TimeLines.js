@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
   },
   time: { fontSize: 12 },
   rule: { flex: 1, height: 1 },
-  nowRule: { height: 2 },
+  // The titles that the line crosses stay legible through it.
+  nowRule: { height: 2, opacity: 0.55 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { splitDuration } from '../../util/time/durations';
 import Text from '../ui/Text';
+import { MAX_FONT_SCALES } from '../ui/theme';
 import WrapRow from '../ui/WrapRow';
 
 export default function Countdown({ remainingMs }) {
@@ -24,7 +25,7 @@ export default function Countdown({ remainingMs }) {
           <Text variant="display" color="heroAccent" style={styles.count}>
             {String(count).padStart(2, '0')}
           </Text>
-          <Text variant="caption" color="onHero">
+          <Text variant="caption" color="onHero" maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
             {name}
           </Text>
         </View>

@@ -54,7 +54,7 @@ export default function NoteCard({ note }) {
             <Tag label="No longer in the programme" icon={CalendarX} />
           </WrapRow>
         )}
-        <Text selectable={note.isSessionRemoved} style={styles.text}>
+        <Text isParagraph selectable={note.isSessionRemoved} style={styles.text}>
           {note.text.trim()}
         </Text>
       </Body>

@@ -19,7 +19,7 @@ export default function ConfirmDialog({
     <Portal>
       <Dialog visible dismissable={Boolean(onCancel)} onDismiss={onCancel} style={styles.dialog}>
         <View role="alertdialog" aria-label={title} aria-modal style={styles.body}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
             <Text role="heading" variant="section">
               {title}
             </Text>

@@ -22,9 +22,9 @@ export default function Screen({ header, footer, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { setBottomOffset } = useToast();
 
-  // The tab bar or the home indicator's inset already separates the footer from the edge.
-  const footerPadding = tabBarHeight + bottomInset > 0 ? bottomInset + 8 : SPACING.screen;
-  const toastOffset = tabBarHeight + (footer ? footerHeight : bottomInset);
+  // Without a tab bar or an inset, a margin keeps the footer and toasts off the bottom edge.
+  const bottomMargin = tabBarHeight > 0 ? 0 : Math.max(bottomInset, 8);
+  const toastOffset = tabBarHeight + (footer ? footerHeight : bottomMargin);
   useFocusEffect(useCallback(() => setBottomOffset(toastOffset), [setBottomOffset, toastOffset]));
 
   return (
@@ -38,7 +38,7 @@ export default function Screen({ header, footer, children }) {
       {footer && !isKeyboardOpen ? (
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingHorizontal, paddingBottom: footerPadding }]}
+          style={[styles.footer, { paddingHorizontal, paddingBottom: bottomMargin + 8 }]}
         >
           {footer}
         </View>

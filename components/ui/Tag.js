@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Text from './Text';
 import { useTheme } from './theme';
 
-export default function Tag({ label, icon: Icon, tone = 'neutral' }) {
+export default function Tag({ label, icon: Icon, tone = 'neutral', maxLineCount }) {
   const { color, backgroundColor } = useTheme().tones[tone];
   return (
     <View style={[styles.tag, backgroundColor && [styles.filled, { backgroundColor }]]}>
@@ -12,7 +12,7 @@ export default function Tag({ label, icon: Icon, tone = 'neutral' }) {
           <Icon size={13} color={color} />
         </View>
       )}
-      <Text variant="tag" style={[styles.label, { color }]}>
+      <Text variant="tag" numberOfLines={maxLineCount} style={[styles.label, { color }]}>
         {label}
       </Text>
     </View>

@@ -6,12 +6,14 @@ import { MAX_FONT_SCALES, TYPOGRAPHY, useTheme } from './theme';
  * @param {object} props
  * @param {keyof typeof TYPOGRAPHY} [props.variant]
  * @param {string} [props.color] A palette token such as "textMuted".
+ * @param {boolean} [props.isParagraph] Keeps the natural alignment, which is right for Arabic.
  * @param {boolean} [props.isTabular] Uses figures of equal width, for times.
  */
 export default function Text({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  isParagraph = false,
   isTabular = false,
   style,
   ...props
@@ -23,7 +25,7 @@ export default function Text({
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },
-        isCentered ? styles.centered : styles.leftAligned,
+        isCentered ? styles.centered : !isParagraph && styles.leftAligned,
         isTabular && styles.tabular,
         style,
       ]}

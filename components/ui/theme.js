@@ -29,8 +29,8 @@ export const TYPOGRAPHY = {
 };
 
 /**
- * Headings start large, so they scale less than body text: at 200% each is still the largest text
- * on its screen, and a long word still fits a 320-point phone.
+ * Headings start large, so they scale less than body text: at 200% they are still larger than it,
+ * and a long word still fits a 320-point phone.
  */
 export const MAX_FONT_SCALES = { display: 1.4, section: 1.75 };
 

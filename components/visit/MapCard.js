@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useServices } from '../../context/ServicesContext';
-import { selectIsOnline } from '../../util/state/deviceSlice';
+import { selectIsContentStale } from '../../util/state/syncSlice';
 import { MIN_DIAGRAM_HEIGHT } from '../../util/visit/diagramLayout';
 import Card from '../ui/Card';
 import { useContentPadding, useIsTablet } from '../ui/layout';
@@ -16,13 +16,14 @@ const CARD_BORDER_WIDTH = 1;
 export default function MapCard({ venue, hotels, children }) {
   const { NativeMap } = useServices();
   const { colors, isDark } = useTheme();
-  const isOnline = useSelector(selectIsOnline);
+  // A network that fails a sync, such as a captive portal, serves no map tiles either.
+  const isStale = useSelector(selectIsContentStale);
   const width = useWindowDimensions().width - 2 * (useContentPadding() + CARD_BORDER_WIDTH);
   const height = useIsTablet() ? TABLET_MAP_HEIGHT : MIN_DIAGRAM_HEIGHT;
 
   return (
     <Card>
-      {NativeMap && isOnline ? (
+      {NativeMap && !isStale ? (
         <View style={{ height, backgroundColor: colors.surfaceVariant }}>
           <NativeMap
             venue={venue}

@@ -7,6 +7,8 @@ const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 async function applyAppearance(page, { width, height, colorScheme, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
+  // A text's maximum font scale may depend on the window's width.
+  await waitUntilRendered(page);
   // The console's pages have no font scale.
   await page.evaluate((scale) => window.setFontScale?.(scale), fontScale);
   await waitUntilRendered(page);

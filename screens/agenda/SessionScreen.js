@@ -44,12 +44,16 @@ function SessionDetails({ session }) {
     <Screen footer={<StarToggle session={session} />}>
       <ScrollArea ref={scrollRef} onLayout={scrollToNote} onContentSizeChange={scrollToNote}>
         <SessionSummary session={session} />
-        {session.description ? <Text selectable>{session.description}</Text> : null}
+        {session.description ? (
+          <Text isParagraph selectable>
+            {session.description}
+          </Text>
+        ) : null}
         {session.speakers.length > 0 && (
           <View>
             <SectionHeader title={session.speakers.length === 1 ? 'Speaker' : 'Speakers'} />
             {session.speakers.map((speaker) => (
-              <SpeakerRow key={speaker.id} speaker={speaker} />
+              <SpeakerRow key={speaker.id} speaker={speaker} isNarrow />
             ))}
           </View>
         )}

@@ -55,7 +55,11 @@ export default function SpeakerScreen({ route }) {
           label={SCOPE_LABELS[speaker.scope] ?? 'Country'}
           value={speaker.country}
         />
-        {speaker.bio ? <Text selectable>{speaker.bio}</Text> : null}
+        {speaker.bio ? (
+          <Text isParagraph selectable>
+            {speaker.bio}
+          </Text>
+        ) : null}
         <SectionHeader title="Sessions">{sessions.length > 0 && <ZoneLabel />}</SectionHeader>
         {sessions.map((session) => (
           <SessionCard key={session.id} session={session} showsWeekday />

@@ -33,7 +33,11 @@ export default function AttractionScreen({ route }) {
         <Text role="heading" variant="display" selectable style={styles.name}>
           {attraction.name}
         </Text>
-        {attraction.description ? <Text selectable>{attraction.description}</Text> : null}
+        {attraction.description ? (
+          <Text isParagraph selectable>
+            {attraction.description}
+          </Text>
+        ) : null}
         <AttractionList
           title="More things to do"
           attractions={attractions.filter((other) => other !== attraction)}

@@ -51,7 +51,11 @@ export default function HotelScreen({ route }) {
           {hotel.name}
         </Text>
         <DetailRow icon={Route} label="Distance" value={describeHotelDistance(hotel)} />
-        {hotel.description ? <Text selectable>{hotel.description}</Text> : null}
+        {hotel.description ? (
+          <Text isParagraph selectable>
+            {hotel.description}
+          </Text>
+        ) : null}
       </ScrollArea>
     </Screen>
   );

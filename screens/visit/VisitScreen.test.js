@@ -104,6 +104,15 @@ describe('the map', () => {
     expect(screen.queryByTestId('native-map')).not.toBeOnTheScreen();
   });
 
+  test('is the diagram behind a captive portal', async () => {
+    const { publish, server } = await launchWithContent('visit', {}, { NativeMap });
+    server.mock.onGet('/content/version').reply(200, '<html>Wi-Fi sign-in</html>');
+
+    await publish(server.content);
+
+    expect(screen.getByRole('img', DIAGRAM)).toBeOnTheScreen();
+  });
+
   test('is the diagram, naming each hotel, in a build without a native map', async () => {
     await launchWithContent('visit');
 
