@@ -28,13 +28,15 @@ export function createSearchKey(text) {
 }
 
 /**
- * Indexes `items` once and returns a function that finds those whose fields contain every word of
- * a query, in their original order.
+ * Returns a function that finds the `items` whose fields contain every word of a query, in their
+ * original order. The first query that has a word builds the index.
  */
 export function createSearch(items, getFields) {
-  const keys = items.map((item) => createSearchKey(getFields(item).join('\n')));
+  let keys;
   return (query) => {
     const words = createSearchKey(query).split(/\s+/).filter(Boolean);
+    if (words.length === 0) return items;
+    keys ??= items.map((item) => createSearchKey(getFields(item).join('\n')));
     return items.filter((_, index) => words.every((word) => keys[index].includes(word)));
   };
 }
