@@ -1,10 +1,10 @@
 import {
   BEFORE_EVENT,
-  getButton,
   getHeading,
   getScreenText,
   getSessionButton,
   getSessionButtons,
+  showHallGrid,
 } from './support/appLocators.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
@@ -14,7 +14,7 @@ test.use({ viewport: { width: 360, height: 800 } });
 
 async function openGrid({ openApp, page }, now) {
   await openApp('/agenda', { now });
-  await getButton(page, 'Show hall grid').click();
+  await showHallGrid(page);
 }
 
 /** Publishes Day 1 sessions given as `[hallNumber, start, end]`, titled "Talk 1" onwards. */

@@ -1,4 +1,4 @@
-import { BEFORE_EVENT, getButton, getSessionButton } from './support/appLocators.mjs';
+import { BEFORE_EVENT, getSessionButton, showHallGrid } from './support/appLocators.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 const ORIENTATIONS = {
@@ -46,7 +46,7 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
 
     test('the hall grid fills the width', async ({ openApp, page }) => {
       await openApp('/agenda', { now: BEFORE_EVENT });
-      await getButton(page, 'Show hall grid').click();
+      await showHallGrid(page);
 
       const box = await getSessionButton(page, 'Welcome for first-time delegates').boundingBox();
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import sharp from 'sharp';
-import { getButton, openTab, starSessions } from '../../e2e/support/appLocators.mjs';
+import { openTab, showHallGrid, starSessions } from '../../e2e/support/appLocators.mjs';
 import { ATTENDEES, test } from '../../e2e/support/fixtures.mjs';
 import { signIn } from '../../e2e/support/signIn.mjs';
 import { waitUntilRendered } from '../../e2e/support/waitUntilRendered.mjs';
@@ -51,7 +51,7 @@ test('README montage', async ({ api, openApp, page, readSignInCode }) => {
   tiles.push(await captureTile(page));
   await openTab(page, 'Agenda');
   tiles.push(await captureTile(page));
-  await getButton(page, 'Show hall grid').click();
+  await showHallGrid(page);
   tiles.push(await captureTile(page, 'dark'));
   await openTab(page, 'Badge');
   await signIn({ page, readSignInCode }, ATTENDEES.checkedIn.email);

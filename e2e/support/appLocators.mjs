@@ -38,6 +38,12 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Switches the Agenda to the grid. The list stays on the screen until the grid has rendered. */
+export async function showHallGrid(page) {
+  await getButton(page, 'Show hall grid').click();
+  await expect(page.getByRole('radiogroup', { name: 'Hall' })).toHaveCount(0);
+}
+
 /** Stars each session from its detail screen, which leaves the app on the last one. */
 export async function starSessions({ page, openApp }, sessionIds) {
   for (const sessionId of sessionIds) {

@@ -1,4 +1,4 @@
-import { BEFORE_EVENT, getButton, openTab, starSessions } from '../appLocators.mjs';
+import { BEFORE_EVENT, getButton, openTab, showHallGrid, starSessions } from '../appLocators.mjs';
 import { ATTENDEES } from '../fixtures.mjs';
 import { signIn } from '../signIn.mjs';
 import { findById } from './contentEdits.mjs';
@@ -48,7 +48,7 @@ export async function visitLongTextScenes(fixtures, recordScene) {
 
   await openApp('/agenda');
   await recordScene('agenda-list', LONG_TITLE);
-  await getButton(page, 'Show hall grid').click();
+  await showHallGrid(page);
   await recordScene('agenda-grid', getButton(page, 'Show list'));
   await openTab(page, 'Faculty');
   await page.getByRole('searchbox').fill('alex');

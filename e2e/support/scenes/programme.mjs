@@ -4,6 +4,7 @@ import {
   getSessionButton,
   getStar,
   openTab,
+  showHallGrid,
   starSessions,
 } from '../appLocators.mjs';
 import { findById, rescheduleSession } from './contentEdits.mjs';
@@ -18,7 +19,7 @@ export async function visitAgendaScenes({ openApp, page, setOffline }, recordSce
   await getRadio(page, 'Main Hall').click();
   await recordScene('list-of-one-hall', 'Coffee break');
   await openTab(page, 'Agenda');
-  await getButton(page, 'Show hall grid').click();
+  await showHallGrid(page);
   await recordScene('grid', LIP_TITLE);
 
   await openApp('/agenda', { now: '2026-12-04T14:15:00+02:00' });
