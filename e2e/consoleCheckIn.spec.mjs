@@ -42,6 +42,37 @@ test('a failed scan survives a reload and is sent again unchanged', async ({ con
   await expect(consolePage.getByText('not been sent yet')).toBeHidden();
 });
 
+test('a scan is sent, with a warning, when localStorage is full', async ({ consolePage }) => {
+  await consolePage.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota is exceeded.', 'QuotaExceededError');
+    };
+  });
+
+  await typeScan(consolePage, BADGE_CODE);
+
+  await expect(getScanResult(consolePage)).toContainText(ADMITTED_TEXT);
+  await expect(consolePage.getByText('storage is full or blocked')).toBeVisible();
+});
+
+test('a failed scan is sent again when localStorage is blocked', async ({ consolePage }) => {
+  await consolePage.addInitScript(() => {
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new DOMException('Access is denied.', 'SecurityError');
+      },
+    });
+  });
+  await consolePage.reload();
+  await scanWhileOffline(consolePage);
+  await expect(consolePage.getByText('1 scan has not been sent yet')).toBeVisible();
+
+  await consolePage.unroute(SCANS_URL);
+
+  await expect(getScanResult(consolePage)).toContainText(ADMITTED_TEXT);
+  await expect(consolePage.getByText('not been sent yet')).toBeHidden();
+});
+
 test('a scan made after the sign-in ended is sent after the next sign-in', async ({
   consolePage,
   context,

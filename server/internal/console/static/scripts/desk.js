@@ -96,7 +96,8 @@ async function submitScan(fields) {
   const scannedAt = new Date(Date.now() + clockOffsetMs).toISOString();
   const scan = { ...fields, scanId: crypto.randomUUID(), scannedAt };
   // Stored before it is sent, so it also survives a reload during the request.
-  storeScan(scan);
+  const isPersisted = storeScan(scan);
+  if (!isPersisted) document.getElementById('storage-failure').hidden = false;
   latestScanId = scan.scanId;
   clearSearch();
   input.focus();

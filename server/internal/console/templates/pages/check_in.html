@@ -21,6 +21,10 @@
   {{template "icon" "error"}}
   <p>Your sign-in has ended. Scans are kept on this device until you <a href="/console/sign-in?next=/console/check-in">sign in again</a>.</p>
 </div>
+<div id="storage-failure" class="notice warning" role="alert" hidden>
+  {{template "icon" "warning"}}
+  <p>This browser’s storage is full or blocked. Scanning still works, but a scan that is not sent yet is lost if you leave or reload this page.</p>
+</div>
 <div id="unsent" class="notice warning" role="status" hidden>{{template "icon" "offline"}}<p></p></div>
 <div id="missed-results" class="notice error missed-results" role="alert" hidden>
   {{template "icon" "error"}}
