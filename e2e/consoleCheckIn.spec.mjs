@@ -7,6 +7,7 @@ const { confirmed, paymentPending } = ATTENDEES;
 const BADGE_CODE = '204180000000000000000001';
 const SCANS_URL = '**/console/check-in/scans';
 const ADMITTED_TEXT = new RegExp(`Admitted at \\d\\d:\\d\\d\\s+${confirmed.fullName}`);
+const REFUSAL_TEXT = `${paymentPending.fullName}: Payment pending`;
 
 function getRecentScan(page, fullName) {
   return page.getByRole('table', { name: 'Recent scans' }).getByRole('row', { name: fullName });
@@ -19,6 +20,18 @@ async function scanWhileOffline(page) {
   await typeScan(page, BADGE_CODE);
   await expect(getScanResult(page)).toContainText('Not sent yet');
   return (await requestPromise).postDataJSON();
+}
+
+/** Scans `badgeCode`, and delays its request until the next scan, of BADGE_CODE, is admitted. */
+async function scanWithLateResponse(page, badgeCode) {
+  const routes = [];
+  await page.route(SCANS_URL, (route) => routes.push(route));
+  await typeScan(page, badgeCode);
+  await typeScan(page, BADGE_CODE);
+  await expect.poll(() => routes.length).toBe(2);
+  await routes[1].continue();
+  await expect(getScanResult(page)).toContainText(ADMITTED_TEXT);
+  await routes[0].continue();
 }
 
 test.use({ startDate: getCurrentEventZoneDate() });
@@ -126,19 +139,23 @@ test('a refusal that arrives after the next scan stays listed until it is dismis
   consolePage,
 }) => {
   const pending = await api.putRegistration(paymentPending);
-  const refusal = consolePage.getByText(`${paymentPending.fullName}: Payment pending`);
-  const delayedRoutes = [];
-  await consolePage.route(SCANS_URL, (route) => delayedRoutes.push(route), { times: 1 });
-  await typeScan(consolePage, pending.badgeCode);
-  await expect.poll(() => delayedRoutes.length).toBe(1);
-  await typeScan(consolePage, BADGE_CODE);
-  await expect(getScanResult(consolePage)).toContainText(ADMITTED_TEXT);
+  const refusal = consolePage.getByText(REFUSAL_TEXT);
 
-  await delayedRoutes[0].continue();
+  await scanWithLateResponse(consolePage, pending.badgeCode);
   await expect(refusal).toBeVisible();
 
   await getButton(consolePage, 'Dismiss').click();
   await expect(refusal).toBeHidden();
+});
+
+test('a late refusal is readable without scrolling on a phone', async ({ api, consolePage }) => {
+  await consolePage.setViewportSize({ width: 390, height: 844 });
+  const pending = await api.putRegistration(paymentPending);
+
+  await scanWithLateResponse(consolePage, pending.badgeCode);
+
+  await expect(consolePage.getByText(REFUSAL_TEXT)).toBeInViewport({ ratio: 1 });
+  await expect(getButton(consolePage, 'Dismiss')).toBeInViewport({ ratio: 1 });
 });
 
 test("a scan has the server's date on a computer whose clock is wrong", async ({ consolePage }) => {

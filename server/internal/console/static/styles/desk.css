@@ -51,13 +51,26 @@
   margin-top: 0.25rem;
   font-weight: 600;
 }
-.missed-results > div {
-  flex: 1;
-  min-width: 0;
+.missed-results {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  align-items: start;
+  box-shadow: inset 0 0 0 1px var(--tone);
+}
+.missed-results span {
+  display: block;
+  font-weight: 400;
+}
+.missed-results > ul {
+  grid-area: 2 / 2 / auto / -1;
+  display: grid;
+  gap: 0.375rem;
+  color: var(--text);
+  font-size: 1rem;
   overflow-wrap: anywhere;
 }
 .missed-results > button {
-  align-self: start;
+  background: var(--surface);
 }
 .recent-scans td:first-child {
   width: 14%;

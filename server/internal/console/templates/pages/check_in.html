@@ -17,6 +17,12 @@
 <div id="result" aria-live="assertive" aria-atomic="true">
   {{template "statusPanel" createMap "Tone" "neutral" "Icon" "scan" "Title" "Ready to scan" "Text" "No phone? Type their name above."}}
 </div>
+<div id="missed-results" class="notice error missed-results" role="alert" hidden>
+  {{template "icon" "error"}}
+  <p>Not admitted earlier <span>The answer came after the next scan.</span></p>
+  <ul></ul>
+  <button class="button small">Dismiss</button>
+</div>
 <div id="signed-out" class="notice error" role="alert" hidden>
   {{template "icon" "error"}}
   <p>Your sign-in has ended. Scans are kept on this device until you <a href="/console/sign-in?next=/console/check-in">sign in again</a>.</p>
@@ -26,11 +32,6 @@
   <p>This browser’s storage is full or blocked. Scanning still works, but a scan that is not sent yet is lost if you leave or reload this page.</p>
 </div>
 <div id="unsent" class="notice warning" role="status" hidden>{{template "icon" "offline"}}<p></p></div>
-<div id="missed-results" class="notice error missed-results" role="alert" hidden>
-  {{template "icon" "error"}}
-  <div><p>Not admitted. These answers came after the next scan:</p><ul></ul></div>
-  <button class="button small">Dismiss</button>
-</div>
 <div id="recent-scans">{{template "recentScansHtml" .Data}}</div>
 
 <template id="checking-panel">
