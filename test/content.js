@@ -1,13 +1,13 @@
 // A small fictional congress. Every person in it is fictional.
 
-export const DAY_DATES = { 1: '2026-12-04', 2: '2026-12-05' };
+const DAY_DATES = { 1: '2026-12-04', 2: '2026-12-05' };
 
 /** Returns the timestamp of a Cairo wall-clock `time` ("09:00") on event `day`. */
 export function getEventTime(day, time) {
   return `${DAY_DATES[day]}T${time}:00+02:00`;
 }
 
-export function createSession({ day = 1, start = '09:00', end = '10:00', ...fields }) {
+function createSession({ day = 1, start = '09:00', end = '10:00', ...fields }) {
   return {
     day,
     startsAt: getEventTime(day, start),
@@ -22,7 +22,7 @@ export function createSession({ day = 1, start = '09:00', end = '10:00', ...fiel
   };
 }
 
-export function createSpeaker(fields) {
+function createSpeaker(fields) {
   return { country: 'Egypt', scope: 'national', sessionIds: [], ...fields };
 }
 

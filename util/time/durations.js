@@ -13,7 +13,7 @@ export function applyJitter(durationMs) {
 }
 
 /** Returns the whole minutes in `durationMs`, rounded up as a countdown shows them. */
-export function countMinutes(durationMs) {
+function countMinutes(durationMs) {
   return Math.ceil(durationMs / MINUTE_MS);
 }
 

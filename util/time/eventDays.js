@@ -3,7 +3,7 @@ import { createTimestamp, formatShortDate, getDate } from './format';
 
 export const EVENT_DAYS = [1, 2];
 
-export function getDateOfDay(event, day) {
+function getDateOfDay(event, day) {
   return day === 1 ? event.startDate : event.endDate;
 }
 

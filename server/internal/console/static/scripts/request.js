@@ -1,7 +1,7 @@
 let csrfToken = document.querySelector('meta[name="csrf-token"]').content;
 
 /** A failed request. `message` is for the user; `status` is 0 if the server gave no JSON response. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(status, message) {
     super(message);
     this.status = status;
