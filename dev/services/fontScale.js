@@ -9,15 +9,27 @@ const SCALED_TEXT_RULE = `[${SCALED_ATTRIBUTE}] {
   line-height: var(--scaled-line-height) !important;
 }`;
 
-/** react-native-web drops the font-scaling props, so they are read from React's fiber tree. */
-function getMaxMultiplier(element) {
-  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
-  for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-    if (allowFontScaling === false) return 1;
-    if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+/**
+ * Returns the maximum font scale of each rendered element. react-native-web drops the font-scaling
+ * props, so they are read from React's committed fiber tree.
+ */
+function readMaxMultipliers() {
+  const container = document.getElementById('root');
+  const rootKey = Object.keys(container).find((key) => key.startsWith('__reactContainer$'));
+  const maxMultipliers = new Map();
+
+  function visitChildren(parent, inheritedMultiplier) {
+    for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      const multiplier =
+        allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? inheritedMultiplier);
+      maxMultipliers.set(fiber.stateNode, multiplier);
+      visitChildren(fiber, multiplier);
+    }
   }
-  return Infinity;
+
+  visitChildren(container[rootKey].stateNode.current, Infinity);
+  return maxMultipliers;
 }
 
 /** Leaves a keyword such as "normal" unchanged. */
@@ -32,8 +44,9 @@ function scaleUnscaledText(fontScale) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight };
   });
+  const maxMultipliers = readMaxMultipliers();
   for (const { element, fontSize, lineHeight } of baseSizes) {
-    const multiplier = Math.min(fontScale, getMaxMultiplier(element));
+    const multiplier = Math.min(fontScale, maxMultipliers.get(element) ?? Infinity);
     element.style.setProperty('--scaled-font-size', scaleLength(fontSize, multiplier));
     element.style.setProperty('--scaled-line-height', scaleLength(lineHeight, multiplier));
     element.setAttribute(SCALED_ATTRIBUTE, '');
