@@ -2,7 +2,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { writeStoredAccount } from '../util/account/accountStorage';
-import { flushPendingWork, launchApp, press } from './launchApp';
+import { flushPendingWork, launchApp, pressControl } from './launchApp';
 import { createTestServer } from './testServer';
 import { createMemoryStorage } from './testServices';
 
@@ -94,7 +94,7 @@ export async function launchSignedIn({ registration, token, ...options } = {}) {
 
 export async function submitEmail(email = 'nadia@example.com') {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
-  await press('button', 'Send code');
+  await pressControl('button', 'Send code');
 }
 
 export async function enterCode(text = SIGN_IN_CODE) {
@@ -114,7 +114,7 @@ export async function pressTopmostButton(name) {
 }
 
 export async function logOut() {
-  await press('button', /^Log out/);
+  await pressControl('button', /^Log out/);
   await pressTopmostButton('Log out');
 }
 

@@ -38,7 +38,7 @@ export async function setAppState(appState) {
 }
 
 /** Presses the control with this accessible role and name. */
-export async function press(role, name) {
+export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushPendingWork();
 }
@@ -56,8 +56,8 @@ export async function searchFor(query) {
  * @param {object} [options] Other options go to `createTestServices`.
  * @param {string} [options.path]
  * @param {ReturnType<typeof createTestServer>} [options.server]
- * @returns The `server`, the `services`, `publish(content)`, which also syncs, and
- *   `restart(options)`, which launches again on the same storage.
+ * @returns The `server`, the `services`, `publishContent(content)`, which also syncs, and
+ *   `restartApp(options)`, which launches again on the same storage.
  */
 export async function launchApp({ path = '', server = createTestServer(), ...options } = {}) {
   const services = createTestServices(options);
@@ -67,13 +67,13 @@ export async function launchApp({ path = '', server = createTestServer(), ...opt
   await flushPendingWork();
   await flushPendingWork();
 
-  async function publish(content) {
+  async function publishContent(content) {
     server.content = content;
     await setAppState('background');
     await setAppState('active');
   }
 
-  async function restart(restartOptions) {
+  async function restartApp(restartOptions) {
     await setAppState('background');
     screen.unmount();
     await setAppState('active');
@@ -81,5 +81,5 @@ export async function launchApp({ path = '', server = createTestServer(), ...opt
     return launchApp({ path, server, now: options.now, storage, secureStorage, ...restartOptions });
   }
 
-  return { server, services, publish, restart };
+  return { server, services, publishContent, restartApp };
 }

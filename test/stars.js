@@ -1,8 +1,8 @@
-import { launchApp, press } from './launchApp';
+import { launchApp, pressControl } from './launchApp';
 
 /** Stars the Day 1 sessions with these `titles`, then restarts the app with `options`. */
 export async function launchWithStars(titles, options) {
-  const { restart } = await launchApp({ path: 'agenda' });
-  for (const title of titles) await press('checkbox', `Star ${title}`);
-  return restart({ path: '', ...options });
+  const { restartApp } = await launchApp({ path: 'agenda' });
+  for (const title of titles) await pressControl('checkbox', `Star ${title}`);
+  return restartApp({ path: '', ...options });
 }

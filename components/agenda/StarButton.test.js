@@ -1,4 +1,4 @@
-import { launchApp, press } from '../../test/launchApp';
+import { launchApp, pressControl } from '../../test/launchApp';
 import SessionCard from './SessionCard';
 import StarButton from './StarButton';
 
@@ -9,7 +9,7 @@ test('a star re-renders its own button and no other part of the list', async () 
   await launchApp({ path: 'agenda' });
   jest.clearAllMocks();
 
-  await press('checkbox', 'Star Midface anatomy');
+  await pressControl('checkbox', 'Star Midface anatomy');
 
   expect(StarButton.mock.calls.map(([props]) => props.session.id)).toEqual(['anatomy']);
   expect(SessionCard).not.toHaveBeenCalled();
@@ -19,7 +19,7 @@ test('a star writes only the stars', async () => {
   const { services } = await launchApp({ path: 'agenda' });
   services.storage.setItem.mockClear();
 
-  await press('checkbox', 'Star Midface anatomy');
+  await pressControl('checkbox', 'Star Midface anatomy');
 
   expect(services.storage.setItem.mock.calls.map(([key]) => key)).toEqual(['persist:personal']);
 });

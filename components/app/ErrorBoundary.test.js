@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAccountServer, launchSignedIn } from '../../test/account';
-import { flushPendingWork, launchApp, press, setAppState } from '../../test/launchApp';
+import { flushPendingWork, launchApp, pressControl, setAppState } from '../../test/launchApp';
 import { createVisitContent } from '../../test/visitContent';
 
 const FALLBACK_TITLE = 'Something went wrong';
@@ -26,14 +26,14 @@ async function openTab(name) {
 async function launchWithDamagedCache() {
   const server = Object.assign(createAccountServer(), { content: createVisitContent() });
   const app = await launchSignedIn({ path: 'agenda', server });
-  await press('checkbox', /Midface anatomy/);
+  await pressControl('checkbox', /Midface anatomy/);
   await setAppState('background');
 
   const { values } = app.services.storage;
   const storedContent = JSON.parse(values.get(CONTENT_KEY));
   storedContent.document.hotels = [null];
   values.set(CONTENT_KEY, JSON.stringify(storedContent));
-  return app.restart({ path: 'visit' });
+  return app.restartApp({ path: 'visit' });
 }
 
 test('Try again renders the screen after a transient error', async () => {
@@ -44,17 +44,17 @@ test('Try again renders the screen after a transient error', async () => {
   expect(screen.getByText(FALLBACK_TITLE)).toBeOnTheScreen();
   NativeMap.mockImplementation(() => null);
 
-  await press('button', 'Try again');
+  await pressControl('button', 'Try again');
 
   expect(screen.getByText('Enter by the east gate.')).toBeOnTheScreen();
 });
 
 test('Reload the programme replaces cached content that throws', async () => {
   await launchWithDamagedCache();
-  await press('button', 'Try again');
+  await pressControl('button', 'Try again');
   expect(screen.getByText(FALLBACK_TITLE)).toBeOnTheScreen();
 
-  await press('button', 'Reload the programme');
+  await pressControl('button', 'Reload the programme');
   await flushPendingWork();
 
   expect(screen.getByRole('button', { name: /Garden Hotel/ })).toBeOnTheScreen();
@@ -63,7 +63,7 @@ test('Reload the programme replaces cached content that throws', async () => {
 test('Reload the programme keeps the stars', async () => {
   await launchWithDamagedCache();
 
-  await press('button', 'Reload the programme');
+  await pressControl('button', 'Reload the programme');
   await openTab('Agenda');
 
   expect(screen.getByRole('checkbox', { name: /Midface anatomy/ })).toBeChecked();
@@ -73,7 +73,7 @@ test('offline, Reload the programme keeps the badge', async () => {
   const { services } = await launchWithDamagedCache();
   await services.network.setIsOnline(false);
 
-  await press('button', 'Reload the programme');
+  await pressControl('button', 'Reload the programme');
   await openTab('Badge');
 
   expect(screen.getByText('Dr Nadia Hassan')).toBeOnTheScreen();
@@ -89,9 +89,9 @@ test('the badge opens while another tab shows the fallback', async () => {
 });
 
 test('a newer content version replaces the fallback', async () => {
-  const { publish } = await launchWithDamagedCache();
+  const { publishContent } = await launchWithDamagedCache();
 
-  await publish(createVisitContent({ contentVersion: 2 }));
+  await publishContent(createVisitContent({ contentVersion: 2 }));
 
   expect(screen.getByRole('button', { name: /Garden Hotel/ })).toBeOnTheScreen();
 });

@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createChangedContent, createContent, getEventTime } from '../../test/content';
-import { advanceTime, flushPendingWork, launchApp, press, setAppState } from '../../test/launchApp';
+import {
+  advanceTime,
+  flushPendingWork,
+  launchApp,
+  pressControl,
+  setAppState,
+} from '../../test/launchApp';
 import { launchWithStars } from '../../test/stars';
 import { createTestServer, stallUntilAborted } from '../../test/testServer';
 import { REQUEST_TIMEOUT_MS } from '../../util/api/apiClient';
@@ -56,7 +62,7 @@ describe('without a cache', () => {
     expect(screen.getByText('Not published yet')).toBeOnTheScreen();
     server.content = createContent();
 
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
   });
@@ -64,36 +70,36 @@ describe('without a cache', () => {
 
 describe('with a cache', () => {
   test('an offline launch shows it with the time of the last sync', async () => {
-    const { restart } = await launchApp({ path, now: '2026-12-03T19:14:00Z' });
+    const { restartApp } = await launchApp({ path, now: '2026-12-03T19:14:00Z' });
 
-    await restart({ isOnline: false, now: getEventTime(1, '08:00') });
+    await restartApp({ isOnline: false, now: getEventTime(1, '08:00') });
 
     expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
     expect(screen.getByText('Last updated Thu 3 Dec, 21:14 Cairo time')).toBeOnTheScreen();
   });
 
   test('it shows before the server answers', async () => {
-    const { server, restart } = await launchApp({ path });
+    const { server, restartApp } = await launchApp({ path });
     server.mock.onGet('/content/version').reply(stallUntilAborted);
 
-    await restart();
+    await restartApp();
 
     expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
   });
 
   test('a launch with unchanged content requests only the version', async () => {
-    const { server, restart } = await launchApp({ path });
+    const { server, restartApp } = await launchApp({ path });
     server.mock.resetHistory();
 
-    await restart();
+    await restartApp();
 
     expect(server.mock.history.map(({ url }) => url)).toEqual(['/content/version']);
   });
 
   test('a lower server version is not downloaded', async () => {
-    const { publish } = await launchApp({ path, server: createTestServer(retitledContent) });
+    const { publishContent } = await launchApp({ path, server: createTestServer(retitledContent) });
 
-    await publish(createContent({ contentVersion: 1 }));
+    await publishContent(createContent({ contentVersion: 1 }));
 
     expect(screen.getByText('Midface layers')).toBeOnTheScreen();
   });
@@ -133,11 +139,11 @@ describe('with a cache', () => {
   });
 
   test('a download older than the announced version is repeated', async () => {
-    const { server, publish } = await launchApp({ path });
+    const { server, publishContent } = await launchApp({ path });
     const replies = [createContent(), retitledContent];
     server.mock.onGet('/content').reply(() => [200, replies.shift()]);
 
-    await publish(retitledContent);
+    await publishContent(retitledContent);
     await advanceTime(1000);
 
     expect(screen.getByText('Midface layers')).toBeOnTheScreen();
@@ -150,10 +156,10 @@ describe('with a cache', () => {
     ['a refusal', () => [503, { code: 'unavailable' }], 0],
     ['a stalled download', stallUntilAborted, REQUEST_TIMEOUT_MS],
   ])('%s keeps the cache and the stars', async (_, reply, waitMs) => {
-    const { server, publish } = await launchWithStars(['Midface anatomy'], { path });
+    const { server, publishContent } = await launchWithStars(['Midface anatomy'], { path });
     server.mock.onGet('/content').reply(reply);
 
-    await publish(retitledContent);
+    await publishContent(retitledContent);
     await advanceTime(waitMs);
 
     expect(screen.getByRole('checkbox', { name: 'Star Midface anatomy' })).toBeChecked();
@@ -171,9 +177,9 @@ describe('with a cache', () => {
   });
 
   test('a failed sync is repeated within a minute', async () => {
-    const { server, publish } = await launchApp({ path });
+    const { server, publishContent } = await launchApp({ path });
     server.mock.onGet('/content').reply(503);
-    await publish(retitledContent);
+    await publishContent(retitledContent);
     server.mock.onGet('/content').reply(200, retitledContent);
 
     await advanceTime(MINUTE_MS);
@@ -182,22 +188,22 @@ describe('with a cache', () => {
   });
 
   test('a reconnect that the phone did not report is found on return to the foreground', async () => {
-    const { server, services, publish } = await launchApp({ path });
+    const { server, services, publishContent } = await launchApp({ path });
     await services.network.setIsOnline(false);
     server.isReachable = () => true;
 
-    await publish(retitledContent);
+    await publishContent(retitledContent);
 
     expect(screen.getByText('Midface layers')).toBeOnTheScreen();
     expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen();
   });
 
   test('the banner goes after the next successful sync', async () => {
-    const { publish } = await launchApp({ path });
-    await publish(null);
+    const { publishContent } = await launchApp({ path });
+    await publishContent(null);
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
 
-    await publish(createContent());
+    await publishContent(createContent());
 
     expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen();
   });

@@ -64,7 +64,7 @@ async function runDevStack({ isToday }) {
       FILES_DIRECTORY: filesDirectory,
       CORS_ORIGINS: `http://localhost:${expoPort},http://127.0.0.1:${expoPort}`,
     },
-    onLogLine: printServerProblem,
+    onLogLine: printNonInfoLogLine,
   });
   cleanupStack.defer(server.stop);
 
@@ -105,6 +105,6 @@ function printMessage({ recipient, subject, code }) {
 }
 
 /** Omits INFO records, whose access log would scroll the sign-in codes out of view. */
-function printServerProblem(line) {
+function printNonInfoLogLine(line) {
   if (!line.includes('"level":"INFO"')) console.error(`server: ${line}`);
 }

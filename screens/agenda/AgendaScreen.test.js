@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createContent, getEventTime, SESSIONS } from '../../test/content';
-import { advanceTime, launchApp, press, setAppState } from '../../test/launchApp';
+import { advanceTime, launchApp, pressControl, setAppState } from '../../test/launchApp';
 import { createTestServer } from '../../test/testServer';
 import { DAY_MS, MINUTE_MS } from '../../util/time/durations';
 
@@ -24,7 +24,7 @@ test('a row names its time, hall and speakers', async () => {
 test('the day switch shows Day 2', async () => {
   await launchApp({ path });
 
-  await press('radio', 'Day 2 · Sat 5 Dec');
+  await pressControl('radio', 'Day 2 · Sat 5 Dec');
 
   expect(screen.getByText('Toxin in the neck')).toBeOnTheScreen();
   expect(screen.queryByText('Midface anatomy')).not.toBeOnTheScreen();
@@ -33,7 +33,7 @@ test('the day switch shows Day 2', async () => {
 test('a hall chip hides the other halls', async () => {
   await launchApp({ path });
 
-  await press('radio', 'Nile Hall');
+  await pressControl('radio', 'Nile Hall');
 
   expect(screen.getByText('Vascular occlusion')).toBeOnTheScreen();
   expect(screen.queryByText('Midface anatomy')).not.toBeOnTheScreen();
@@ -41,11 +41,11 @@ test('a hall chip hides the other halls', async () => {
 
 test('a hall with no session on the chosen day offers all halls', async () => {
   await launchApp({ path });
-  await press('radio', 'Day 2 · Sat 5 Dec');
-  await press('radio', 'Nile Hall');
+  await pressControl('radio', 'Day 2 · Sat 5 Dec');
+  await pressControl('radio', 'Nile Hall');
   expect(screen.getByText('No sessions in Nile Hall on Day 2')).toBeOnTheScreen();
 
-  await press('button', 'Show all halls');
+  await pressControl('button', 'Show all halls');
 
   expect(screen.getByText('Toxin in the neck')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('opens on Day 2 when that is today', async () => {
 
 test('an app left open overnight shows Day 2 in the morning', async () => {
   await launchApp({ path });
-  await press('radio', 'Day 1 · Fri 4 Dec');
+  await pressControl('radio', 'Day 1 · Fri 4 Dec');
 
   await setAppState('background');
   await advanceTime(DAY_MS);
@@ -83,10 +83,10 @@ test('marks the slots that are running', async () => {
 });
 
 test('the hall grid is remembered after a restart', async () => {
-  const { restart } = await launchApp({ path });
-  await press('button', 'Show hall grid');
+  const { restartApp } = await launchApp({ path });
+  await pressControl('button', 'Show hall grid');
 
-  await restart();
+  await restartApp();
 
   expect(screen.getByRole('button', { name: 'Show list' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Vascular occlusion/ })).toBeOnTheScreen();
@@ -95,23 +95,23 @@ test('the hall grid is remembered after a restart', async () => {
 test('the hall grid marks the current time', async () => {
   await launchApp({ path, now: getEventTime(1, '10:24') });
 
-  await press('button', 'Show hall grid');
+  await pressControl('button', 'Show hall grid');
 
   expect(screen.getByLabelText('Now, 10:24')).toBeOnTheScreen();
 });
 
 test('the hall grid marks a starred session', async () => {
   await launchApp({ path });
-  await press('checkbox', 'Star Lip rejuvenation');
+  await pressControl('checkbox', 'Star Lip rejuvenation');
 
-  await press('button', 'Show hall grid');
+  await pressControl('button', 'Show hall grid');
 
   expect(screen.getByRole('button', { name: /^Lip rejuvenation.*starred$/ })).toBeOnTheScreen();
 });
 
 test('pressing the open Agenda tab returns to today', async () => {
   await launchApp({ path });
-  await press('radio', 'Day 2 · Sat 5 Dec');
+  await pressControl('radio', 'Day 2 · Sat 5 Dec');
 
   fireEvent.press(screen.getByLabelText('Agenda'));
 
@@ -120,7 +120,7 @@ test('pressing the open Agenda tab returns to today', async () => {
 
 test('a short absence keeps the chosen day', async () => {
   await launchApp({ path });
-  await press('radio', 'Day 2 · Sat 5 Dec');
+  await pressControl('radio', 'Day 2 · Sat 5 Dec');
 
   await setAppState('background');
   await advanceTime(5 * MINUTE_MS);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createChangedContent, createContent, createContentWithout } from '../../test/content';
-import { flushPendingWork, launchApp, press } from '../../test/launchApp';
+import { flushPendingWork, launchApp, pressControl } from '../../test/launchApp';
 import { launchWithStars } from '../../test/stars';
 
 const path = 'my-agenda';
@@ -9,7 +9,7 @@ const path = 'my-agenda';
 test('an empty agenda leads to the programme', async () => {
   await launchApp({ path });
 
-  await press('button', 'Browse the agenda');
+  await pressControl('button', 'Browse the agenda');
 
   expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
 });
@@ -34,9 +34,9 @@ test('a screen reader removes a star without swiping', async () => {
 
 test('Undo restores a removed star', async () => {
   await launchWithStars(['Midface anatomy'], { path });
-  await press('checkbox', 'Star Midface anatomy');
+  await pressControl('checkbox', 'Star Midface anatomy');
 
-  await press('button', 'Undo');
+  await pressControl('button', 'Undo');
 
   expect(screen.getByRole('checkbox', { name: 'Star Midface anatomy' })).toBeChecked();
 });
@@ -46,47 +46,47 @@ test.each([
   ['hall', { hallId: 'nile' }, 'was in Main Hall'],
   ['day', { day: 2 }, 'was Fri 09:00–09:45'],
 ])('a new %s is tagged Updated with the old one', async (_, changes, expectedText) => {
-  const { publish } = await launchWithStars(['Midface anatomy'], { path });
+  const { publishContent } = await launchWithStars(['Midface anatomy'], { path });
 
-  await publish(createChangedContent('anatomy', changes));
+  await publishContent(createChangedContent('anatomy', changes));
 
   expect(screen.getByText('Updated')).toBeOnTheScreen();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a new title is not tagged Updated', async () => {
-  const { publish } = await launchWithStars(['Midface anatomy'], { path });
+  const { publishContent } = await launchWithStars(['Midface anatomy'], { path });
 
-  await publish(createChangedContent('anatomy', { title: 'Midface layers' }));
+  await publishContent(createChangedContent('anatomy', { title: 'Midface layers' }));
 
   expect(screen.getByText('Midface layers')).toBeOnTheScreen();
   expect(screen.queryByText('Updated')).not.toBeOnTheScreen();
 });
 
 test('opening the session clears Updated', async () => {
-  const { publish } = await launchWithStars(['Midface anatomy'], { path });
-  await publish(createChangedContent('anatomy', { hallId: 'nile' }));
+  const { publishContent } = await launchWithStars(['Midface anatomy'], { path });
+  await publishContent(createChangedContent('anatomy', { hallId: 'nile' }));
 
-  await press('button', /^Midface anatomy/);
+  await pressControl('button', /^Midface anatomy/);
   expect(screen.getByText('was in Main Hall')).toBeOnTheScreen();
-  await press('button', 'Back');
+  await pressControl('button', 'Back');
 
   expect(screen.queryByText('Updated')).not.toBeOnTheScreen();
 });
 
 test('the star of a removed session disappears', async () => {
-  const { publish } = await launchWithStars(['Midface anatomy'], { path });
+  const { publishContent } = await launchWithStars(['Midface anatomy'], { path });
 
-  await publish(createContentWithout('anatomy'));
+  await publishContent(createContentWithout('anatomy'));
 
   expect(screen.getByText('Your agenda is empty')).toBeOnTheScreen();
 });
 
 test('the star returns when the session is published again', async () => {
-  const { publish } = await launchWithStars(['Midface anatomy'], { path });
-  await publish(createContentWithout('anatomy'));
+  const { publishContent } = await launchWithStars(['Midface anatomy'], { path });
+  await publishContent(createContentWithout('anatomy'));
 
-  await publish(createContent({ contentVersion: 3 }));
+  await publishContent(createContent({ contentVersion: 3 }));
 
   expect(screen.getByRole('checkbox', { name: 'Star Midface anatomy' })).toBeChecked();
 });

@@ -1,21 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createContentWithout } from '../../test/content';
-import { flushPendingWork, launchApp, press } from '../../test/launchApp';
+import { flushPendingWork, launchApp, pressControl } from '../../test/launchApp';
 
 const NOTE = 'Aspirate first; dose <5 U';
 
 async function launchWithNote(options) {
-  const { restart } = await launchApp({ path: 'sessions/anatomy' });
+  const { restartApp } = await launchApp({ path: 'sessions/anatomy' });
   fireEvent.changeText(screen.getByLabelText('My note'), NOTE);
   await flushPendingWork();
-  return restart({ path: 'notes', ...options });
+  return restartApp({ path: 'notes', ...options });
 }
 
 test('My agenda leads to an empty Notes screen', async () => {
   await launchApp({ path: 'my-agenda' });
 
-  await press('button', 'Notes');
+  await pressControl('button', 'Notes');
 
   expect(screen.getByText('No notes yet')).toBeOnTheScreen();
 });
@@ -33,9 +33,9 @@ test('a note is never uploaded', async () => {
 });
 
 test('a note outlives its session', async () => {
-  const { publish } = await launchWithNote();
+  const { publishContent } = await launchWithNote();
 
-  await publish(createContentWithout('anatomy'));
+  await publishContent(createContentWithout('anatomy'));
 
   expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
   expect(screen.getByText('No longer in the programme')).toBeOnTheScreen();
@@ -43,11 +43,11 @@ test('a note outlives its session', async () => {
 });
 
 test('a note opens with no content at all', async () => {
-  const { restart } = await launchWithNote({ path: 'settings', isOnline: false });
-  await press('button', 'Clear cached content');
-  await press('button', 'Clear');
+  const { restartApp } = await launchWithNote({ path: 'settings', isOnline: false });
+  await pressControl('button', 'Clear cached content');
+  await pressControl('button', 'Clear');
 
-  await restart({ path: 'notes', isOnline: false });
+  await restartApp({ path: 'notes', isOnline: false });
 
   expect(screen.getByText(NOTE)).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test('a note opens with no content at all', async () => {
 test('shares the notes as text', async () => {
   const { services } = await launchWithNote();
 
-  await press('button', 'Share notes');
+  await pressControl('button', 'Share notes');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     `Midface anatomy\nFri 4 Dec, 09:00 Cairo time\n\n${NOTE}`,
@@ -64,10 +64,10 @@ test('shares the notes as text', async () => {
 
 test('Undo restores a deleted note', async () => {
   await launchWithNote();
-  await press('button', 'Delete note on Midface anatomy');
+  await pressControl('button', 'Delete note on Midface anatomy');
   expect(screen.queryByText(NOTE)).not.toBeOnTheScreen();
 
-  await press('button', 'Undo');
+  await pressControl('button', 'Undo');
 
   expect(screen.getByText(NOTE)).toBeOnTheScreen();
 });

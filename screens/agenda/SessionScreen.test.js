@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createChangedContent } from '../../test/content';
-import { launchApp, press } from '../../test/launchApp';
+import { launchApp, pressControl } from '../../test/launchApp';
 import { createTestServer } from '../../test/testServer';
 
 const path = 'sessions/anatomy';
@@ -24,16 +24,16 @@ test('shows the type, day, Cairo time, hall, room and description', async () => 
 test('a speaker row opens the speaker', async () => {
   await launchApp({ path });
 
-  await press('button', /^Prof. Karim Saleh/);
+  await pressControl('button', /^Prof. Karim Saleh/);
 
   expect(screen.getByText('Leads a clinic for filler complications.')).toBeOnTheScreen();
 });
 
 test('the star survives an offline restart', async () => {
-  const { restart } = await launchApp({ path });
-  await press('checkbox', 'Add to My agenda');
+  const { restartApp } = await launchApp({ path });
+  await pressControl('checkbox', 'Add to My agenda');
 
-  await restart({ isOnline: false });
+  await restartApp({ isOnline: false });
 
   expect(screen.getByRole('checkbox', { name: 'In My agenda' })).toBeChecked();
 });
@@ -56,7 +56,7 @@ test('a type from a newer server shows as a session', async () => {
 test('Add to calendar passes the instant and the location', async () => {
   const { services } = await launchApp({ path });
 
-  await press('button', 'Add to calendar');
+  await pressControl('button', 'Add to calendar');
 
   expect(services.calendar.addEvent).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -73,7 +73,7 @@ test('a calendar that cannot open is reported', async () => {
   const { services } = await launchApp({ path });
   services.calendar.addEvent.mockRejectedValue(new Error('calendar permission is denied'));
 
-  await press('button', 'Add to calendar');
+  await pressControl('button', 'Add to calendar');
 
   expect(screen.getByText(/^Couldn't open your calendar/)).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('a calendar that cannot open is reported', async () => {
 test('Share passes the title, Cairo time, hall and deep link', async () => {
   const { services } = await launchApp({ path });
 
-  await press('button', 'Share session');
+  await pressControl('button', 'Share session');
 
   expect(services.sharing.shareText.mock.lastCall[0].split('\n')).toEqual([
     'Midface anatomy',

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, press, searchFor } from '../../test/launchApp';
+import { launchApp, pressControl, searchFor } from '../../test/launchApp';
 
 async function searchSessions(query) {
   await launchApp({ path: 'agenda' });
-  await press('button', 'Search sessions');
+  await pressControl('button', 'Search sessions');
   await searchFor(query);
 }
 

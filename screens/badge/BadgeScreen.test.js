@@ -9,7 +9,7 @@ import {
   signIn,
 } from '../../test/account';
 import { getEventTime } from '../../test/content';
-import { advanceTime, flushPendingWork, press, setAppState } from '../../test/launchApp';
+import { advanceTime, flushPendingWork, pressControl, setAppState } from '../../test/launchApp';
 import { stallUntilAborted } from '../../test/testServer';
 import { REQUEST_TIMEOUT_MS } from '../../util/api/apiClient';
 import { MINUTE_MS, SECOND_MS } from '../../util/time/durations';
@@ -127,7 +127,7 @@ describe('automatic refresh', () => {
   test('a reconnect does not wait for a request that stalled on the old connection', async () => {
     const { server, services } = await launchSignedIn({ now: BEFORE_EVENT });
     server.getRegistration.mockImplementationOnce((_, config) => stallUntilAborted(config));
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
     server.registration = CHECKED_IN;
 
     await services.network.setIsOnline(false);
@@ -197,7 +197,7 @@ describe('failed refresh', () => {
     const expectedValues = new Map(services.secureStorage.values);
     server.getRegistration.mockReturnValue(reply);
 
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
 
     expect(screen.getByText("Couldn't refresh your badge")).toBeOnTheScreen();
     expect(queryQrCode()).toBeOnTheScreen();
@@ -207,10 +207,10 @@ describe('failed refresh', () => {
   test('a stalled request times out, and Retry repeats it', async () => {
     const { server } = await launchSignedIn({ now: BEFORE_EVENT });
     server.getRegistration.mockImplementationOnce((_, config) => stallUntilAborted(config));
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
     await advanceTime(REQUEST_TIMEOUT_MS);
 
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(screen.getByText('Your badge is up to date')).toBeOnTheScreen();
   });
@@ -218,7 +218,7 @@ describe('failed refresh', () => {
   test('offline, Refresh says that the saved badge is shown', async () => {
     await launchSignedIn({ isOnline: false });
 
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
 
     expect(screen.getByText(/No internet connection/)).toBeOnTheScreen();
   });
@@ -236,20 +236,20 @@ describe('expired token', () => {
 
   test('leaving the sign-in form returns to the badge', async () => {
     await launchSignedIn({ token });
-    await press('button', /Sign in again/);
+    await pressControl('button', /Sign in again/);
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('nadia@example.com');
 
-    await press('button', 'Back');
+    await pressControl('button', 'Back');
 
     expect(queryQrCode()).toBeOnTheScreen();
   });
 
   test('signing in again stores a token that works after a restart', async () => {
-    const { restart } = await launchSignedIn({ token });
-    await press('button', /Sign in again/);
+    const { restartApp } = await launchSignedIn({ token });
+    await pressControl('button', /Sign in again/);
     await signIn();
 
-    await restart();
+    await restartApp();
 
     expect(queryQrCode()).toBeOnTheScreen();
     expect(screen.queryByText(/Sign in again/)).not.toBeOnTheScreen();
@@ -260,10 +260,10 @@ describe('deleted registration', () => {
   test('removes the badge and the token after a prompt', async () => {
     const { server, services } = await launchSignedIn();
     server.registration = null;
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
     expect(screen.getByText('Registration not found')).toBeOnTheScreen();
 
-    await press('button', 'OK');
+    await pressControl('button', 'OK');
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
     expect(services.secureStorage.values.size).toBe(0);
@@ -272,7 +272,7 @@ describe('deleted registration', () => {
   test('the prompt closes when the organisers restore the registration', async () => {
     const { server } = await launchSignedIn();
     server.registration = null;
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
 
     server.registration = createRegistration();
     await advanceTime(10 * SECOND_MS);

@@ -12,7 +12,7 @@ import {
   signIn,
 } from '../../test/account';
 import storedAccountV1 from '../../test/fixtures/storedAccountV1.json';
-import { advanceTime, flushPendingWork, press, setAppState } from '../../test/launchApp';
+import { advanceTime, flushPendingWork, pressControl, setAppState } from '../../test/launchApp';
 import { createMemoryStorage } from '../../test/testServices';
 import { SECOND_MS, sleep } from '../../util/time/durations';
 
@@ -80,7 +80,7 @@ describe('reading the account', () => {
   });
 
   test.each([
-    ['Retry', () => press('button', 'Retry')],
+    ['Retry', () => pressControl('button', 'Retry')],
     ['a return to the app', () => setAppState('background').then(() => setAppState('active'))],
   ])('a read that keeps throwing is no logout, and %s repeats it', async (_, retryRead) => {
     const storages = await createSignedInStorage();
@@ -101,7 +101,7 @@ describe('reading the account', () => {
     await launchSignedIn(storages);
     await waitForStorageRetries();
 
-    await press('button', 'Sign in again');
+    await pressControl('button', 'Sign in again');
     await signIn();
 
     expect(queryQrCode()).toBeOnTheScreen();
@@ -128,11 +128,11 @@ describe('reading the account', () => {
 });
 
 test('the badge outlives "Clear cached content"', async () => {
-  const { restart } = await launchSignedIn({ path: 'settings' });
-  await press('button', 'Clear cached content');
-  await press('button', 'Clear');
+  const { restartApp } = await launchSignedIn({ path: 'settings' });
+  await pressControl('button', 'Clear cached content');
+  await pressControl('button', 'Clear');
 
-  await restart({ path: 'badge', isOnline: false });
+  await restartApp({ path: 'badge', isOnline: false });
 
   expect(queryQrCode()).toBeOnTheScreen();
 });
@@ -173,16 +173,16 @@ describe('saving the account', () => {
   });
 
   test('pressing the warning saves the badge once storage has space', async () => {
-    const { services, restart } = await launchSignedOut();
+    const { services, restartApp } = await launchSignedOut();
     const restoreWrites = failCalls(services.secureStorage.setItem);
     await signIn();
     await waitForStorageRetries();
     restoreWrites();
 
-    await press('button', /Couldn't save your badge/);
+    await pressControl('button', /Couldn't save your badge/);
     expect(screen.queryByText(/Couldn't save your badge/)).not.toBeOnTheScreen();
 
-    await restart({ isOnline: false });
+    await restartApp({ isOnline: false });
     expect(queryQrCode()).toBeOnTheScreen();
   });
 });
@@ -199,12 +199,12 @@ describe('logout', () => {
 
   test('keeps stars and notes', async () => {
     const app = await launchSignedIn({ path: 'sessions/anatomy' });
-    await press('checkbox', 'Add to My agenda');
+    await pressControl('checkbox', 'Add to My agenda');
     fireEvent.changeText(screen.getByLabelText('My note'), 'Aspirate first');
-    await app.restart({ path: 'badge' });
+    await app.restartApp({ path: 'badge' });
 
     await logOut();
-    await app.restart();
+    await app.restartApp();
 
     expect(screen.getByRole('checkbox', { name: 'In My agenda' })).toBeChecked();
     expect(screen.getByLabelText('My note')).toHaveDisplayValue('Aspirate first');
@@ -212,9 +212,9 @@ describe('logout', () => {
 
   test('can be cancelled', async () => {
     const { services } = await launchSignedIn();
-    await press('button', 'Log out');
+    await pressControl('button', 'Log out');
 
-    await press('button', 'Cancel');
+    await pressControl('button', 'Cancel');
 
     expect(queryQrCode()).toBeOnTheScreen();
     expect(services.secureStorage.values.size).toBe(2);
@@ -229,7 +229,7 @@ describe('logout', () => {
     expect(queryQrCode()).toBeOnTheScreen();
 
     restoreDeletions();
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(services.secureStorage.values.size).toBe(0);
   });
@@ -238,7 +238,7 @@ describe('logout', () => {
     const { server, services } = await launchSignedIn();
     const refresh = createDeferredReply();
     server.getRegistration.mockImplementationOnce(refresh.reply);
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
     await logOut();
 
     refresh.resolve([200, createRegistration()]);
@@ -251,7 +251,7 @@ describe('logout', () => {
   test('during a slow write is not undone by that write or by a poll', async () => {
     const { services } = await launchSignedIn();
     delayCalls(services.secureStorage.setItem, 6 * SECOND_MS);
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
 
     await logOut();
     await advanceTime(30 * SECOND_MS);
@@ -268,7 +268,7 @@ describe('logout', () => {
     const { server, services } = await launchSignedIn();
     const refresh = createDeferredReply();
     server.getRegistration.mockImplementationOnce(refresh.reply);
-    await press('button', 'Refresh badge');
+    await pressControl('button', 'Refresh badge');
     await logOut();
     server.registration = createRegistration({ fullName: 'Dr Tarek Aziz' });
     await signIn('tarek@example.com');

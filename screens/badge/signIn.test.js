@@ -17,7 +17,7 @@ import {
   submitEmail,
   TOKEN,
 } from '../../test/account';
-import { advanceTime, flushPendingWork, press, setAppState } from '../../test/launchApp';
+import { advanceTime, flushPendingWork, pressControl, setAppState } from '../../test/launchApp';
 import { SECOND_MS } from '../../util/time/durations';
 
 const WRONG_CODE = '000000';
@@ -62,7 +62,7 @@ describe('email step', () => {
     await submitEmail();
     expect(screen.getByText("Couldn't connect")).toBeOnTheScreen();
 
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(screen.getByText('Check your email')).toBeOnTheScreen();
   });
@@ -144,7 +144,7 @@ describe('code step', () => {
     await submitEmail();
     await enterCode('48');
 
-    await press('button', 'Get my badge');
+    await pressControl('button', 'Get my badge');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter all six digits.');
   });
@@ -186,7 +186,7 @@ describe('code step', () => {
     await signIn();
     expect(screen.queryByText(/wrong or has expired/)).not.toBeOnTheScreen();
 
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     expect(queryQrCode()).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ describe('code step', () => {
     expect(screen.getByText('Resend in 0:30')).toBeOnTheScreen();
 
     await advanceTime(31 * SECOND_MS);
-    await press('button', 'Resend code');
+    await pressControl('button', 'Resend code');
 
     expect(server.requestCode).toHaveBeenCalledTimes(2);
     expect(screen.getByText('Resend in 0:30')).toBeOnTheScreen();
@@ -221,7 +221,7 @@ describe('code step', () => {
     const verification = createDeferredReply();
     server.verifyCode.mockImplementationOnce(verification.reply);
     await signIn();
-    await press('button', 'Use another email');
+    await pressControl('button', 'Use another email');
 
     verification.resolve([200, { token: TOKEN }]);
     await flushPendingWork();
@@ -236,7 +236,7 @@ describe('code step', () => {
     await submitEmail();
 
     if (Platform.OS === 'android') await act(async () => addBackListener.mock.lastCall[1]());
-    else await press('button', 'Back');
+    else await pressControl('button', 'Back');
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   });
@@ -244,10 +244,10 @@ describe('code step', () => {
 
 describe('after an accepted code', () => {
   test('the badge opens offline after a restart', async () => {
-    const { restart } = await launchSignedOut();
+    const { restartApp } = await launchSignedOut();
     await signIn();
 
-    await restart({ isOnline: false });
+    await restartApp({ isOnline: false });
 
     expect(queryQrCode()).toBeOnTheScreen();
   });
@@ -297,7 +297,7 @@ describe('after an accepted code', () => {
     await signIn();
     server.registration = createRegistration();
 
-    await press('button', 'Check again');
+    await pressControl('button', 'Check again');
 
     expect(queryQrCode()).toBeOnTheScreen();
   });
@@ -309,7 +309,7 @@ describe('invitation on Home', () => {
   test('leads a guest to sign-in', async () => {
     await launchSignedOut(beforeEvent);
 
-    await press('button', /Get your badge before you travel/);
+    await pressControl('button', /Get your badge before you travel/);
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   });

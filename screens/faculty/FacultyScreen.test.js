@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, press, searchFor } from '../../test/launchApp';
+import { advanceTime, launchApp, pressControl, searchFor } from '../../test/launchApp';
 
 const path = 'faculty';
 
@@ -39,7 +39,7 @@ test.each([
 test('the National segment hides international speakers', async () => {
   await launchApp({ path });
 
-  await press('radio', 'National');
+  await pressControl('radio', 'National');
 
   expect(getSpeakerNames()).toEqual(['Prof. Karim Saleh']);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createChangedContent, getEventTime } from '../../test/content';
-import { advanceTime, launchApp, press } from '../../test/launchApp';
+import { advanceTime, launchApp, pressControl } from '../../test/launchApp';
 import { launchWithStars } from '../../test/stars';
 import { MINUTE_MS } from '../../util/time/durations';
 
@@ -33,7 +33,7 @@ test('without stars it leads to the agenda', async () => {
   await launchApp();
   expect(screen.getByText('Star sessions to see them here')).toBeOnTheScreen();
 
-  await press('button', 'Browse the agenda');
+  await pressControl('button', 'Browse the agenda');
 
   expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
 });
@@ -75,9 +75,9 @@ test('says when every starred session has ended', async () => {
 });
 
 test('says when a starred session has moved', async () => {
-  const { publish } = await launchWithStars(['Midface anatomy']);
+  const { publishContent } = await launchWithStars(['Midface anatomy']);
 
-  await publish(createChangedContent('anatomy', { hallId: 'nile' }));
+  await publishContent(createChangedContent('anatomy', { hallId: 'nile' }));
 
   expect(screen.getByText('Midface anatomy has moved')).toBeOnTheScreen();
 });

@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import palette from '../../components/ui/palette.json';
-import { launchApp, press } from '../../test/launchApp';
+import { launchApp, pressControl } from '../../test/launchApp';
 import { launchWithStars } from '../../test/stars';
 
 const path = 'settings';
 
 async function clearCache() {
-  await press('button', 'Clear cached content');
-  await press('button', 'Clear');
+  await pressControl('button', 'Clear cached content');
+  await pressControl('button', 'Clear');
 }
 
 test('the chosen theme applies after a restart', async () => {
-  const { restart } = await launchApp({ path });
-  await press('radio', 'Dark');
+  const { restartApp } = await launchApp({ path });
+  await pressControl('radio', 'Dark');
 
-  const { services } = await restart();
+  const { services } = await restartApp();
 
   expect(screen.getByText('App version')).toHaveStyle({ color: palette.dark.text });
   expect(services.appearance.setTheme).toHaveBeenLastCalledWith('dark');
@@ -28,11 +28,11 @@ test('shows the app version', async () => {
 });
 
 test('cancelling keeps the cached content', async () => {
-  const { restart } = await launchApp({ path });
-  await press('button', 'Clear cached content');
-  await press('button', 'Cancel');
+  const { restartApp } = await launchApp({ path });
+  await pressControl('button', 'Clear cached content');
+  await pressControl('button', 'Cancel');
 
-  await restart({ path: 'agenda', isOnline: false });
+  await restartApp({ path: 'agenda', isOnline: false });
 
   expect(screen.getByText('Midface anatomy')).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test('clearing removes the content and the pictures', async () => {
   await services.network.setIsOnline(false);
 
   await clearCache();
-  await press('button', 'Back');
+  await pressControl('button', 'Back');
 
   expect(screen.getByText('Agenda unavailable — connect once to download')).toBeOnTheScreen();
   expect(services.images.clearCache).toHaveBeenCalledTimes(1);
@@ -52,7 +52,7 @@ test('clearing online downloads the content again, with the stars kept', async (
   const { server } = await launchWithStars(['Midface anatomy'], { path });
 
   await clearCache();
-  await press('button', 'Back');
+  await pressControl('button', 'Back');
 
   expect(server.countRequests('/content')).toBe(2);
   expect(screen.getByRole('checkbox', { name: 'Star Midface anatomy' })).toBeChecked();

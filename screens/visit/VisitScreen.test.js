@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, ScrollView, View } from 'react-native';
 
-import { flushPendingWork, launchApp, press } from '../../test/launchApp';
+import { flushPendingWork, launchApp, pressControl } from '../../test/launchApp';
 import { createTestServer } from '../../test/testServer';
 import { createVisitContent, PRODUCTS } from '../../test/visitContent';
 
@@ -21,7 +21,7 @@ describe('Visit', () => {
   test('Open in maps searches the system maps for the venue', async () => {
     const { services } = await launchWithContent('visit');
 
-    await press('button', 'Open in maps');
+    await pressControl('button', 'Open in maps');
 
     expect(services.links.open).toHaveBeenCalledWith(
       Platform.select({
@@ -39,7 +39,7 @@ describe('Visit', () => {
   ])('the button "%s" opens %s', async (name, expectedUrl) => {
     const { services } = await launchWithContent('visit');
 
-    await press('button', name);
+    await pressControl('button', name);
 
     expect(services.links.open).toHaveBeenCalledWith(expectedUrl);
   });
@@ -48,7 +48,7 @@ describe('Visit', () => {
     const { services } = await launchWithContent('visit');
     services.links.open.mockRejectedValue(new Error('no activity handles the URL'));
 
-    await press('button', 'WhatsApp');
+    await pressControl('button', 'WhatsApp');
 
     expect(screen.getByText('No app available')).toBeOnTheScreen();
   });
@@ -105,10 +105,10 @@ describe('the map', () => {
   });
 
   test('is the diagram behind a captive portal', async () => {
-    const { publish, server } = await launchWithContent('visit', {}, { NativeMap });
+    const { publishContent, server } = await launchWithContent('visit', {}, { NativeMap });
     server.mock.onGet('/content/version').reply(200, '<html>Wi-Fi sign-in</html>');
 
-    await publish(server.content);
+    await publishContent(server.content);
 
     expect(screen.getByRole('img', DIAGRAM)).toBeOnTheScreen();
   });
@@ -125,10 +125,10 @@ describe('the map', () => {
 describe('details', () => {
   test('a hotel opens from the list and books in the in-app browser', async () => {
     const { services } = await launchWithContent('visit');
-    await press('button', 'Garden Hotel, 0.8 km from the venue');
+    await pressControl('button', 'Garden Hotel, 0.8 km from the venue');
     expect(screen.getByText('Around a palm courtyard.')).toBeOnTheScreen();
 
-    await press('button', 'Book a room');
+    await pressControl('button', 'Book a room');
 
     expect(services.browser.open).toHaveBeenCalledWith('https://example.com/garden');
   });
@@ -143,7 +143,7 @@ describe('details', () => {
   test('an attraction opens from the list', async () => {
     await launchWithContent('visit');
 
-    await press('button', 'Giza plateau');
+    await pressControl('button', 'Giza plateau');
 
     expect(screen.getByText('Three pyramids.')).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('Registration', () => {
   test('Register opens the in-app browser', async () => {
     const { services } = await launchWithContent('registration');
 
-    await press('button', 'Register for Masterclass');
+    await pressControl('button', 'Register for Masterclass');
 
     expect(services.browser.open).toHaveBeenCalledWith(masterclassUrl);
     expect(services.links.open).not.toHaveBeenCalled();
@@ -173,7 +173,7 @@ describe('Registration', () => {
   test('the external-link button opens the system browser', async () => {
     const { services } = await launchWithContent('registration');
 
-    await press('button', 'Open Masterclass in your browser');
+    await pressControl('button', 'Open Masterclass in your browser');
 
     expect(services.links.open).toHaveBeenCalledWith(masterclassUrl);
     expect(services.browser.open).not.toHaveBeenCalled();
@@ -183,7 +183,7 @@ describe('Registration', () => {
     const { services } = await launchWithContent('registration');
     services.browser.open.mockRejectedValue(new Error('no Custom Tabs provider'));
 
-    await press('button', 'Register for Masterclass');
+    await pressControl('button', 'Register for Masterclass');
 
     expect(services.links.open).toHaveBeenCalledWith(masterclassUrl);
   });
@@ -194,7 +194,7 @@ describe('Registration', () => {
       const { services } = await launchWithContent('registration');
       await services.network.setIsOnline(false);
 
-      await press('button', name);
+      await pressControl('button', name);
 
       expect(screen.getByText('Registration needs an internet connection')).toBeOnTheScreen();
       expect(services.browser.open).not.toHaveBeenCalled();
@@ -259,10 +259,10 @@ describe('picture prefetch', () => {
 
   test('runs again after a sync that finds no new version', async () => {
     const prefetch = jest.fn().mockResolvedValue(false);
-    const { publish, server } = await launchWithPictures(prefetch);
+    const { publishContent, server } = await launchWithPictures(prefetch);
     prefetch.mockClear();
 
-    await publish(server.content);
+    await publishContent(server.content);
 
     expect(prefetch.mock.calls).toEqual([[FIRST_URL], [SECOND_URL]]);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import storedState from '../../test/fixtures/storedStateV1.json';
-import { advanceTime, flushPendingWork, launchApp, press } from '../../test/launchApp';
+import { advanceTime, flushPendingWork, launchApp, pressControl } from '../../test/launchApp';
 import { createMemoryStorage } from '../../test/testServices';
 import { sleep } from '../time/durations';
 
@@ -90,7 +90,7 @@ test('unreadable stars are reported and never overwritten', async () => {
   failReads(storage, STARS_KEY);
   await launchAndWait({ storage });
 
-  await press('checkbox', 'Star Lip rejuvenation');
+  await pressControl('checkbox', 'Star Lip rejuvenation');
 
   expect(screen.getByText(/^Couldn't open your stars and notes/)).toBeOnTheScreen();
   expect(JSON.parse(storage.values.get(STARS_KEY))).toEqual(storedState[STARS_KEY]);
@@ -125,10 +125,10 @@ test.each(['{"stars":[{"sess', '{"stars":[null],"notes":[]}'])(
   async (corruptText) => {
     const storage = createFilledStorage();
     storage.values.set(STARS_KEY, corruptText);
-    const { restart } = await launchApp({ path, storage });
+    const { restartApp } = await launchApp({ path, storage });
 
-    await press('checkbox', 'Star Lip rejuvenation');
-    await restart();
+    await pressControl('checkbox', 'Star Lip rejuvenation');
+    await restartApp();
 
     expect(storage.values.get(`${STARS_KEY}:corrupt`)).toBe(corruptText);
     expect(getStar('Lip rejuvenation')).toBeChecked();
@@ -147,12 +147,12 @@ test('one corrupt star is reported and does not remove the others', async () => 
 });
 
 test('a write that throws once is repeated', async () => {
-  const { services, restart } = await launchApp({ path });
+  const { services, restartApp } = await launchApp({ path });
   services.storage.setItem.mockRejectedValueOnce(new Error('database is locked'));
 
-  await press('checkbox', 'Star Lip rejuvenation');
+  await pressControl('checkbox', 'Star Lip rejuvenation');
   await advanceTime(RETRY_DURATION_MS);
-  await restart();
+  await restartApp();
 
   expect(getStar('Lip rejuvenation')).toBeChecked();
 });
@@ -164,7 +164,7 @@ describe('with full storage', () => {
     const { setItem } = app.services.storage;
     const writeValue = setItem.getMockImplementation();
     setItem.mockRejectedValue(new Error('disk is full'));
-    await press('checkbox', 'Star Lip rejuvenation');
+    await pressControl('checkbox', 'Star Lip rejuvenation');
     await advanceTime(RETRY_DURATION_MS);
     return { ...app, freeStorage: () => setItem.mockImplementation(writeValue) };
   }
@@ -176,10 +176,10 @@ describe('with full storage', () => {
   });
 
   test('the star is saved when the app is next left with space available', async () => {
-    const { freeStorage, restart } = await starWithFullStorage();
+    const { freeStorage, restartApp } = await starWithFullStorage();
 
     freeStorage();
-    await restart();
+    await restartApp();
 
     expect(getStar('Lip rejuvenation')).toBeChecked();
   });
