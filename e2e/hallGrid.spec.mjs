@@ -79,6 +79,16 @@ test('six 10-minute talks in a row are each readable and tappable', async ({
   }
 });
 
+test('a 10-minute talk shows the whole of its title', async ({ openApp, page }) => {
+  await openGrid({ openApp, page }, '2026-12-04T14:35:00+02:00');
+  const title = getScreenText(page, 'Toxin in ten minutes: the gummy smile');
+  await expect(title).toBeInViewport();
+
+  const hiddenHeight = await title.evaluate((text) => text.scrollHeight - text.clientHeight);
+
+  expect(hiddenHeight).toBeLessThanOrEqual(1);
+});
+
 test('the seventh hall is reachable, under its label and beside the hours', async ({
   api,
   openApp,

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { LINE_HEIGHT } from '../../util/grid/gridLayout';
 import { selectIsStarred } from '../../util/state/personalSlice';
 import { formatTimeRange } from '../../util/time/format';
 import SessionLink from '../agenda/SessionLink';
@@ -13,7 +14,6 @@ import { GRID_MAX_FONT_SCALE, useGridFontScale } from './useGridFontScale';
 const MARGIN = 2;
 const BORDER_WIDTH = 1.5;
 const VERTICAL_PADDING = 4;
-const LINE_HEIGHT = 16;
 
 function SessionBlock({ block: { session, top, left, width, height } }) {
   const { colors, tones, getAccent } = useTheme();

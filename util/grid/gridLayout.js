@@ -2,9 +2,21 @@ import { assignLanes } from './lanes';
 import { createTimeScale } from './timeScale';
 
 const HOUR_HEIGHT = 150;
-const MIN_SESSION_HEIGHT = 66;
 const MIN_COLUMN_WIDTH = 140;
 const MIN_LANE_WIDTH = 116;
+
+export const LINE_HEIGHT = 16;
+/** The time line and the padding of a block. */
+const BLOCK_FRAME_HEIGHT = 34;
+const CHARACTERS_PER_LINE = 14;
+const MIN_TITLE_LINE_COUNT = 2;
+const MAX_TITLE_LINE_COUNT = 5;
+
+function estimateBlockHeight(title) {
+  const lineCount = Math.ceil(title.length / CHARACTERS_PER_LINE);
+  const shownLineCount = Math.min(Math.max(lineCount, MIN_TITLE_LINE_COUNT), MAX_TITLE_LINE_COUNT);
+  return BLOCK_FRAME_HEIGHT + shownLineCount * LINE_HEIGHT;
+}
 
 /**
  * Lays out one day's time-ordered `sessions` in a column per hall that has any. The columns grow
@@ -13,7 +25,7 @@ const MIN_LANE_WIDTH = 116;
 export function createGridLayout({ halls, sessions, availableWidth, fontScale }) {
   const scale = createTimeScale(sessions, {
     hourHeight: HOUR_HEIGHT * fontScale,
-    minSessionHeight: MIN_SESSION_HEIGHT * fontScale,
+    getMinHeight: (session) => estimateBlockHeight(session.title) * fontScale,
   });
 
   const usedHalls = halls

@@ -8,10 +8,10 @@ function getHourStartMs(session) {
 
 /**
  * Maps the instants of one day's time-ordered `sessions` to vertical offsets. The scale is
- * `hourHeight` per hour, stretched only where a session would be lower than `minSessionHeight`.
+ * `hourHeight` per hour, stretched only where a session would be lower than `getMinHeight(session)`.
  * It runs from the hour in which the first session starts to the hour after the last one ends.
  */
-export function createTimeScale(sessions, { hourHeight, minSessionHeight }) {
+export function createTimeScale(sessions, { hourHeight, getMinHeight }) {
   const startMs = getHourStartMs(sessions[0]);
   const hourCount = Math.ceil(
     (Math.max(...sessions.map((session) => session.endMs)) - startMs) / HOUR_MS,
@@ -19,8 +19,6 @@ export function createTimeScale(sessions, { hourHeight, minSessionHeight }) {
   const hours = Array.from({ length: hourCount + 1 }, (_, index) => startMs + index * HOUR_MS);
   const endMs = hours.at(-1);
 
-  // Of the sessions that end together, the shortest needs the most stretch. It starts last.
-  const latestStartByEnd = new Map(sessions.map((session) => [session.endMs, session.startMs]));
   const boundaries = [
     ...new Set([
       startMs,
@@ -34,8 +32,10 @@ export function createTimeScale(sessions, { hourHeight, minSessionHeight }) {
     const previousMs = boundaries[index];
     const linearOffset =
       offsets.get(previousMs) + ((boundaryMs - previousMs) * hourHeight) / HOUR_MS;
-    const sessionTop = offsets.get(latestStartByEnd.get(boundaryMs)) ?? -Infinity;
-    offsets.set(boundaryMs, Math.max(linearOffset, sessionTop + minSessionHeight));
+    const minOffsets = sessions
+      .filter((session) => session.endMs === boundaryMs)
+      .map((session) => offsets.get(session.startMs) + getMinHeight(session));
+    offsets.set(boundaryMs, Math.max(linearOffset, ...minOffsets));
   });
 
   /** `instantMs` must lie between `startMs` and `endMs`. */
