@@ -2,8 +2,8 @@ import { number } from 'yup';
 
 import { parseStrictly, registrationSchema, tokenSchema } from '../api/accountSchema';
 import { timestamp } from '../api/fieldSchemas';
-import { retryStorageOperation } from '../state/retry';
-import { createTaskQueue } from './taskQueue';
+import { retryStorageOperation } from '../async/storageRetry';
+import { createTaskQueue } from '../async/taskQueue';
 
 /**
  * @typedef {import('../api/apiTypes').components['schemas']['Registration']

@@ -18,7 +18,7 @@ export function normalizeEmail(text) {
   return text.replace(DIRECTION_MARKS, '').trim().toLowerCase();
 }
 
-/** Catches typing slips only. The server decides which addresses it accepts. */
+/** Rejects obvious typos only. The server decides which addresses it accepts. */
 export function isPlausibleEmail(email) {
   return emailSchema.isValidSync(email);
 }

@@ -6,7 +6,7 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { createTaskQueue } from '../account/taskQueue';
+import { createTaskQueue } from '../async/taskQueue';
 
 const KEEP_AWAKE_TAG = 'badge';
 const MAX_BRIGHTNESS = 1;

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
-import { createTaskQueue } from '../account/taskQueue';
-import { retryStorageOperation } from './retry';
+import { retryStorageOperation } from '../async/storageRetry';
+import { createTaskQueue } from '../async/taskQueue';
 
 /** Returns the result of `getValue`, or null when it throws. */
 function getOrNull(getValue) {
