@@ -6,6 +6,7 @@ import {
   getStar,
   openTab,
 } from './support/appLocators.mjs';
+import { findById } from './support/contentEdits.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 const SESSION_TITLE = 'Midface anatomy for safer injections';
@@ -51,7 +52,7 @@ test.describe('with cached content', () => {
     await setOffline(true);
     await openApp('/sessions/midface-anatomy');
     await api.updateContent(({ sessions }) => {
-      sessions.find(({ id }) => id === 'midface-anatomy').room = 'Sculpture court';
+      findById(sessions, 'midface-anatomy').room = 'Sculpture court';
     });
     await expect(getScreenText(page, 'Auditorium, ground floor')).toBeVisible();
 

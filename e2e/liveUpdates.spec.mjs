@@ -4,22 +4,15 @@ import {
   getSessionButton,
   starSessions,
 } from './support/appLocators.mjs';
+import { findById } from './support/contentEdits.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { shortenDownloadDelay } from './support/shortenDownloadDelay.mjs';
 
-// The app waits a random time of up to 30 s before it downloads. This makes it 0.3 s.
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    const getRandom = Math.random;
-    Math.random = () => getRandom() / 100;
-  }),
-);
+test.beforeEach(({ page }) => page.addInitScript(shortenDownloadDelay));
 
 function updateSession(api, sessionId, changes) {
   return api.updateContent(({ sessions }) => {
-    Object.assign(
-      sessions.find(({ id }) => id === sessionId),
-      changes,
-    );
+    Object.assign(findById(sessions, sessionId), changes);
   });
 }
 

@@ -6,6 +6,7 @@ import {
   getSessionButtons,
   starSessions,
 } from './support/appLocators.mjs';
+import { findById } from './support/contentEdits.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 const LIP_TITLE = 'Lip and perioral rejuvenation';
@@ -90,7 +91,7 @@ test('a rescheduled session is tagged Updated until it is opened', async ({
 }) => {
   await starSessions({ page, openApp }, ['lip-rejuvenation']);
   await api.updateContent(({ sessions }) => {
-    sessions.find(({ id }) => id === 'lip-rejuvenation').startsAt = '2026-12-04T10:15:00+02:00';
+    findById(sessions, 'lip-rejuvenation').startsAt = '2026-12-04T10:15:00+02:00';
   });
   await openApp('/my-agenda');
 

@@ -1,4 +1,5 @@
 import { openTab } from './support/appLocators.mjs';
+import { findById } from './support/contentEdits.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 async function expectLoadedPicture(page, url) {
@@ -69,7 +70,7 @@ test('a picture that fails to load falls back to its placeholder', async ({
 }) => {
   const missingUrl = `/files/${'0'.repeat(32)}.jpg`;
   await api.updateContent(({ attractions }) => {
-    attractions.find(({ id }) => id === 'giza-plateau').imageUrl = missingUrl;
+    findById(attractions, 'giza-plateau').imageUrl = missingUrl;
   });
 
   await openApp('/visit');

@@ -16,78 +16,78 @@ import { ATTENDEES, CONSOLE_EMAILS } from './fixtures.mjs';
 
 /** Needs an empty database. */
 export async function visitFirstRunStates({ consolePage: page, readSignInCode, backend }, inspect) {
-  const visit = createVisitor(page, inspect);
-  await visit('sign-in', 'Sign in to the console');
+  const inspectState = createStateInspector(page, inspect);
+  await inspectState('sign-in', 'Sign in to the console');
   await page.getByLabel('Email').fill(CONSOLE_EMAILS.organiser);
   await getButton(page, 'Email me a code').click();
   await page.getByLabel('Six-digit code').fill('12345');
   await getButton(page, 'Sign in').click();
-  await visit('wrong-code', 'That code is wrong');
+  await inspectState('wrong-code', 'That code is wrong');
   await page.getByLabel('Six-digit code').fill(await readSignInCode(CONSOLE_EMAILS.organiser));
   await getButton(page, 'Sign in').click();
-  await visit('first-run', 'Nothing is published yet');
+  await inspectState('first-run', 'Nothing is published yet');
   await followLink(page, 'Pictures');
-  await visit('no-pictures', 'Nothing here yet');
+  await inspectState('no-pictures', 'Nothing here yet');
   await followLink(page, 'Registrations');
-  await visit('no-registrations', 'No registrations yet');
+  await inspectState('no-registrations', 'No registrations yet');
   await followLink(page, 'Check-in');
-  await visit('desk-ready', 'Ready to scan');
+  await inspectState('desk-ready', 'Ready to scan');
   await page.goto(`${backend.url}/console/missing`);
-  await visit('error', 'There is nothing at this address');
+  await inspectState('error', 'There is nothing at this address');
 
   await followLink(page, 'Programme');
   const sheets = createProgrammeSheets('2026-12-04');
   const invalidRow = ['Day 3', 'noon', '13:00', 'Main Hall', 'Peels', 'Dr Nobody'];
   await uploadWorkbook(page, { ...sheets, Sessions: [SESSION_HEADER, invalidRow] });
-  await visit('upload-errors', 'The file has errors');
+  await inspectState('upload-errors', 'The file has errors');
   await uploadWorkbook(page, sheets);
-  await visit('first-preview', 'Every published version is kept');
+  await inspectState('first-preview', 'Every published version is kept');
 }
 
 /** Needs the sample and a signed-in organiser. */
 export async function visitProgrammeStates({ consolePage: page, api }, inspect) {
-  const visit = createVisitor(page, inspect);
-  await visit('programme', 'In the app now');
+  const inspectState = createStateInspector(page, inspect);
+  await inspectState('programme', 'In the app now');
   await followLink(page, 'Sessions');
-  await visit('sessions', 'Day 2');
+  await inspectState('sessions', 'Day 2');
   await followLink(page, /^Change /);
   await page.getByLabel('End', { exact: true }).fill('07:00');
   await getButton(page, 'Publish change').click();
-  await visit('session-form', 'must end after it starts');
+  await inspectState('session-form', 'must end after it starts');
   await followLink(page, 'Remove session');
-  await visit('session-removal', 'Remove this session?');
+  await inspectState('session-removal', 'Remove this session?');
   await getButton(page, 'Remove session').click();
   await followLink(page, 'History');
-  await visit('history', 'In the app now');
+  await inspectState('history', 'In the app now');
 
   await followLink(page, 'Pictures');
   const { speakers } = await api.getContent();
   const names = [`${speakers[0].fullName}.png`, 'IMG_2041.png'];
   const pictureFiles = await Promise.all(names.map((name) => createPictureFile(name)));
   await page.getByLabel('JPEG, PNG or WebP').setInputFiles(pictureFiles);
-  await visit('pictures', 'Published 1 picture');
+  await inspectState('pictures', 'Published 1 picture');
 
   await followLink(page, 'Overview');
   const row = ['Day 1', '09:00', '10:00', 'Main Hall', 'Peels', speakers[0].fullName];
   await uploadWorkbook(page, { Sessions: [SESSION_HEADER, row, row.with(4, 'Lasers')] });
-  await visit('preview', 'You will be asked to confirm');
+  await inspectState('preview', 'You will be asked to confirm');
   await getButton(page, 'Publish changes').click();
-  await visit('bulk-removal', 'more than a tenth');
+  await inspectState('bulk-removal', 'more than a tenth');
 }
 
 /** Needs the sample and a signed-in organiser. */
 export async function visitRegistrationStates({ consolePage: page }, inspect) {
-  const visit = createVisitor(page, inspect);
+  const inspectState = createStateInspector(page, inspect);
   const { confirmed, paymentPending } = ATTENDEES;
   await followLink(page, 'Registrations');
-  await visit('registrations', confirmed.email);
+  await inspectState('registrations', confirmed.email);
   await followLink(page, confirmed.fullName);
   await page.getByLabel('Email').fill('nadia@example');
   await getButton(page, 'Save changes').click();
-  await visit('registration-form', 'is not an email address');
+  await inspectState('registration-form', 'is not an email address');
   await followLink(page, 'Registrations');
   await followLink(page, 'Import, export, print');
-  await visit('registration-files', 'Import a list');
+  await inspectState('registration-files', 'Import a list');
 
   const { registrationId, fullName, email, category } = paymentPending;
   await uploadWorkbook(page, {
@@ -98,7 +98,7 @@ export async function visitRegistrationStates({ consolePage: page }, inspect) {
       ['R-3', 'Dr Omar Said', 'omar@example.com', 'Resident', 'maybe'],
     ],
   });
-  await visit('registration-preview', 'These rows cannot be imported');
+  await inspectState('registration-preview', 'These rows cannot be imported');
   await getButton(page, 'Discard').click();
   await followLink(page, 'Print the door list');
   await getHeading(page, 'Door list').waitFor();
@@ -124,7 +124,7 @@ export async function visitDeskStates({ consolePage: page, api }, inspect) {
   await scanBadge('desk-unsent', badgeCode, 'Not sent yet');
 }
 
-function createVisitor(page, inspect) {
+function createStateInspector(page, inspect) {
   return async (name, expectedText) => {
     await page.getByText(expectedText).first().waitFor();
     await page.waitForLoadState();

@@ -1,4 +1,5 @@
 import { getButton, getRadio, getStar, openTab } from '../appLocators.mjs';
+import { findById } from '../contentEdits.mjs';
 import { failStorageWrites, stallRequests } from './faults.mjs';
 
 const CONTENT_ROUTES = /\/content(\/version)?$/;
@@ -21,7 +22,7 @@ export async function visitFirstLaunchScenes({ openApp, page, setOffline }, reco
 
 export async function visitEmptyScenes({ api, openApp, page }, recordScene) {
   await api.updateContent((content) => {
-    const session = content.sessions.find(({ id }) => id === 'midface-anatomy');
+    const session = findById(content.sessions, 'midface-anatomy');
     content.sessions = [{ ...session, speakerIds: [], description: '', room: '' }];
     content.speakers = content.speakers.filter(({ id }) => id === 'karim-saleh');
     Object.assign(content, { products: [], hotels: [], attractions: [] });

@@ -1,5 +1,5 @@
 import { AFTER_EVENT, BEFORE_EVENT, getStar, starSessions } from '../appLocators.mjs';
-import { rescheduleSession } from './contentEdits.mjs';
+import { rescheduleSession } from '../contentEdits.mjs';
 
 export async function visitHomeScenes({ api, openApp, page, setOffline }, recordScene) {
   await openApp('/', { now: BEFORE_EVENT });

@@ -1,7 +1,7 @@
 import { BEFORE_EVENT, getButton, openTab, showHallGrid, starSessions } from '../appLocators.mjs';
+import { findById } from '../contentEdits.mjs';
 import { ATTENDEES } from '../fixtures.mjs';
 import { signIn } from '../signIn.mjs';
-import { findById } from './contentEdits.mjs';
 
 // Every name in this file is fictional.
 const LONG_TITLE =

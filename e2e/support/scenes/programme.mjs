@@ -7,7 +7,7 @@ import {
   showHallGrid,
   starSessions,
 } from '../appLocators.mjs';
-import { findById, rescheduleSession } from './contentEdits.mjs';
+import { findById, rescheduleSession } from '../contentEdits.mjs';
 
 const LIP_TITLE = 'Lip and perioral rejuvenation';
 
