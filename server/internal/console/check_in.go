@@ -148,7 +148,7 @@ func (h *console) findMatches(ctx context.Context, query string) (deskMatches, e
 // sendDeskFragments sends response with the output of each template under the template's name.
 func sendDeskFragments(c *fiber.Ctx, response fiber.Map, data any, templateNames ...string) (err error) {
 	for _, name := range templateNames {
-		if response[name], err = deskPage.execute(name, data); err != nil {
+		if response[name], err = deskPage.executeTemplate(name, data); err != nil {
 			return err
 		}
 	}

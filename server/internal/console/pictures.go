@@ -77,7 +77,7 @@ func (h *console) publishPictures(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	html, err := picturesPage.execute("gallery", gallery)
+	html, err := picturesPage.executeTemplate("gallery", gallery)
 	if err != nil {
 		return err
 	}

@@ -39,7 +39,7 @@ func parsePage(name, section string) page {
 		"templates/layout.html", "templates/partials/*.html", "templates/pages/"+name+".html"))}
 }
 
-func (p page) execute(templateName string, data any) (string, error) {
+func (p page) executeTemplate(templateName string, data any) (string, error) {
 	var output strings.Builder
 	if err := p.templates.ExecuteTemplate(&output, templateName, data); err != nil {
 		return "", fmt.Errorf("execute template %s of page %s: %w", templateName, p.templates.Name(), err)
@@ -109,7 +109,7 @@ func sendPage(c *fiber.Ctx, target page, data view) error {
 		data.StaffEmail, data.CSRFToken = current.Email, deriveCSRFToken(current.token)
 		data.IsOrganiser = current.Role == auth.RoleOrganiser
 	}
-	html, err := target.execute("layout", data)
+	html, err := target.executeTemplate("layout", data)
 	if err != nil {
 		return err
 	}

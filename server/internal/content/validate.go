@@ -67,7 +67,7 @@ func (v *validator) checkEvent(event Event, venue Venue) bool {
 	v.checkRequired("event.id", "ID", event.ID)
 	v.checkRequired("event.name", "event name", event.Name)
 	if venue.ID != "" && event.VenueID != venue.ID {
-		v.Addf("event.venueId", "There is no venue with the ID %s.", quote(event.VenueID))
+		v.Addf("event.venueId", "There is no venue with the ID %s.", quoteText(event.VenueID))
 	}
 
 	startDate, hasStartDate := v.checkDate("event.startDate", "start date", event.StartDate)
@@ -80,7 +80,7 @@ func (v *validator) checkEvent(event Event, venue Venue) bool {
 
 	_, err := event.LoadLocation()
 	if err != nil {
-		v.Addf("event.timeZone", "%s is not a known time zone. Use a name such as Africa/Cairo.", quote(event.TimeZone))
+		v.Addf("event.timeZone", "%s is not a known time zone. Use a name such as Africa/Cairo.", quoteText(event.TimeZone))
 	}
 	return hasValidDates && err == nil
 }
@@ -91,7 +91,7 @@ func (v *validator) checkDate(path, label, text string) (date time.Time, isValid
 	}
 	date, err := time.Parse(time.DateOnly, text)
 	if err != nil || date.Year() < minYear || date.Year() > maxYear {
-		v.Addf(path, "The %s %s is not a date such as 2026-12-04.", label, quote(text))
+		v.Addf(path, "The %s %s is not a date such as 2026-12-04.", label, quoteText(text))
 		return time.Time{}, false
 	}
 	return date, true
@@ -143,12 +143,12 @@ func (v *validator) checkSessionDay(path string, session Session, event Event) {
 
 func (v *validator) checkSessionReferences(path string, session Session, hallPathsByID, speakerPathsByID map[string]string) {
 	if v.checkRequired(path+".hallId", "hall", session.HallID) && hallPathsByID[session.HallID] == "" {
-		v.Addf(path+".hallId", "The hall %s of %s is not in the list of halls.", quote(session.HallID), quote(session.Title))
+		v.Addf(path+".hallId", "The hall %s of %s is not in the list of halls.", quoteText(session.HallID), quoteText(session.Title))
 	}
 	for index, speakerID := range session.SpeakerIDs {
 		if speakerPathsByID[speakerID] == "" {
 			v.Addf(formatIndexPath(path+".speakerIds", index),
-				"The speaker %s of %s is not in the list of speakers.", quote(speakerID), quote(session.Title))
+				"The speaker %s of %s is not in the list of speakers.", quoteText(speakerID), quoteText(session.Title))
 		}
 	}
 }

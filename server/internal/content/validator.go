@@ -41,7 +41,7 @@ func (v *validator) checkID(recordPath, id string, pathsByID map[string]string) 
 		v.Add(apperror.Detail{
 			Path:        path,
 			RelatedPath: firstPath,
-			Message:     "The ID " + quote(id) + " is used more than once.",
+			Message:     "The ID " + quoteText(id) + " is used more than once.",
 		})
 		return
 	}
@@ -50,13 +50,13 @@ func (v *validator) checkID(recordPath, id string, pathsByID map[string]string) 
 
 func (v *validator) checkLink(path, link string) {
 	if link != "" && !isHTTPSURL(link) {
-		v.Addf(path, "%s is not a web address that starts with https://.", quote(link))
+		v.Addf(path, "%s is not a web address that starts with https://.", quoteText(link))
 	}
 }
 
 func (v *validator) checkImageURL(path, link string) {
 	if link != "" && !isHTTPSURL(link) && !filePathPattern.MatchString(link) {
-		v.Addf(path, "%s is neither a web address that starts with https:// nor an uploaded picture (/files/...).", quote(link))
+		v.Addf(path, "%s is neither a web address that starts with https:// nor an uploaded picture (/files/...).", quoteText(link))
 	}
 }
 
@@ -78,7 +78,7 @@ func checkEnum[T ~string](v *validator, path, label string, value T, allowedValu
 	for index, allowed := range allowedValues {
 		names[index] = string(allowed)
 	}
-	v.Addf(path, "The %s %s is not one of: %s.", label, quote(string(value)), strings.Join(names, ", "))
+	v.Addf(path, "The %s %s is not one of: %s.", label, quoteText(string(value)), strings.Join(names, ", "))
 }
 
 func isHTTPSURL(link string) bool {
@@ -89,8 +89,8 @@ func isHTTPSURL(link string) bool {
 	return err == nil && parsed.Hostname() != ""
 }
 
-// quote returns text in quotation marks, truncated so that a message stays short.
-func quote(text string) string {
+// quoteText returns text in quotation marks, truncated so that a message stays short.
+func quoteText(text string) string {
 	const maxCharacterCount = 80
 	if characters := []rune(text); len(characters) > maxCharacterCount {
 		text = string(characters[:maxCharacterCount]) + "…"

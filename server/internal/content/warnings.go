@@ -25,10 +25,10 @@ func findWarnings(document Document) []apperror.Detail {
 	for index, channel := range document.ContactChannels {
 		path := formatIndexPath("contactChannels", index) + ".value"
 		if channel.Kind == ContactKindEmail && !normalize.IsValidEmail(channel.Value) {
-			warnings.Addf(path, "%s does not look like an email address.", quote(channel.Value))
+			warnings.Addf(path, "%s does not look like an email address.", quoteText(channel.Value))
 		}
 		if channel.Kind != ContactKindEmail && !phoneNumberPattern.MatchString(channel.Value) {
-			warnings.Addf(path, "%s does not look like a phone number.", quote(channel.Value))
+			warnings.Addf(path, "%s does not look like a phone number.", quoteText(channel.Value))
 		}
 	}
 	return warnings.Details()
@@ -45,9 +45,9 @@ type schedule struct {
 	latestIndexesByResource map[resource]int
 }
 
-// reserve assigns used to the session at index and returns the index of an earlier session that overlaps it.
+// reserveResource assigns used to the session at index and returns the index of an earlier session that overlaps it.
 // Sessions must be visited in order of their start.
-func (s schedule) reserve(used resource, index int) (earlierIndex int, isOverlapping bool) {
+func (s schedule) reserveResource(used resource, index int) (earlierIndex int, isOverlapping bool) {
 	earlierIndex, hasEarlier := s.latestIndexesByResource[used]
 	session, earlier := s.sessions[index], s.sessions[earlierIndex]
 	if !hasEarlier || session.EndsAt.After(earlier.EndsAt) {
@@ -78,11 +78,11 @@ func addOverlapWarnings(warnings *apperror.Collector, document Document) {
 	for _, index := range sortIndexesByStart(document.Sessions) {
 		session := document.Sessions[index]
 		room := resource{hallID: session.HallID, roomKey: normalize.SearchKey(session.Room)}
-		if earlierIndex, isOverlapping := reservations.reserve(room, index); isOverlapping {
+		if earlierIndex, isOverlapping := reservations.reserveResource(room, index); isOverlapping {
 			addWarning(index, earlierIndex, "startsAt", hallNamesByID[session.HallID]+" has")
 		}
 		for _, speakerID := range session.SpeakerIDs {
-			if earlierIndex, isOverlapping := reservations.reserve(resource{speakerID: speakerID}, index); isOverlapping {
+			if earlierIndex, isOverlapping := reservations.reserveResource(resource{speakerID: speakerID}, index); isOverlapping {
 				addWarning(index, earlierIndex, "speakerIds", speakerNamesByID[speakerID]+" is in")
 			}
 		}
@@ -90,5 +90,5 @@ func addOverlapWarnings(warnings *apperror.Collector, document Document) {
 }
 
 func describeSession(session Session) string {
-	return fmt.Sprintf("%s (%s–%s)", quote(session.Title), session.StartsAt.Format("2 Jan 15:04"), session.EndsAt.Format("15:04"))
+	return fmt.Sprintf("%s (%s–%s)", quoteText(session.Title), session.StartsAt.Format("2 Jan 15:04"), session.EndsAt.Format("15:04"))
 }

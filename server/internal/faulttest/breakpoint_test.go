@@ -10,7 +10,7 @@ import (
 	"congressagenda/internal/testsupport"
 )
 
-// breakpoint blocks a transaction after it has inserted a row and before it commits, so that a fault lands there.
+// breakpoint blocks a transaction after it has inserted a row and before it commits, so that a fault occurs at that point.
 type breakpoint struct {
 	deployment *deployment
 	connection *pgx.Conn

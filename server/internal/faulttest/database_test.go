@@ -86,20 +86,20 @@ func TestConnectionLossDuringImportAppliesNoRow(t *testing.T) {
 
 func TestInstanceLostDuringPublishDoesNotKeepItsLock(t *testing.T) {
 	deployment := newDeployment(t)
-	survivor := deployment.startServer()
+	running := deployment.startServer()
 	proxy := deployment.insertProxy("DATABASE_URL")
-	lost := deployment.startServer()
+	disconnected := deployment.startServer()
 	breakpoint := deployment.setBreakpoint("content_versions", "true")
-	lost.sendAsync(newPublishRequest("Lost"))
+	disconnected.sendAsync(newPublishRequest("Lost"))
 	breakpoint.waitUntilBlocked(1)
 
 	// As when its host loses power, PostgreSQL never learns that the process has ended.
 	proxy.SetMode(testsupport.ProxyUnresponsive)
-	lost.kill()
+	disconnected.kill()
 	breakpoint.release()
 
-	survivor.retryUntilAvailable(newPublishRequest("After"), http.StatusOK)
-	assert.Equal(t, 1, survivor.countVersions())
+	running.retryUntilAvailable(newPublishRequest("After"), http.StatusOK)
+	assert.Equal(t, 1, running.countVersions())
 }
 
 func TestStartWithoutDatabaseFailsAndNamesTheSetting(t *testing.T) {

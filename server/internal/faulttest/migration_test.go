@@ -70,7 +70,7 @@ func TestMigrationKeepsBadgeAndAttendance(t *testing.T) {
 		"attendance": [
 			{"day": 1, "checkedInAt": "2026-12-04T08:30:00+02:00"}, {"day": 2, "checkedInAt": "2026-12-05T09:05:00+02:00"}
 		]
-	}`, server.requireResponse(request{method: http.MethodGet, path: "/registration", bearer: token}, http.StatusOK))
+	}`, server.requireResponse(newGetRegistrationRequest(token), http.StatusOK))
 	assert.Equal(t, 2, server.countRegistrations("fahmy"))
 }
 

@@ -56,10 +56,10 @@ func TestAnsweredScansSurviveKill(t *testing.T) {
 
 	var answerCount atomic.Int32
 	answers := make([]response, attendeeCount)
-	var doors sync.WaitGroup
-	for doorIndex := range clientCount {
-		doors.Go(func() {
-			for index := doorIndex; index < attendeeCount; index += clientCount {
+	var clients sync.WaitGroup
+	for clientIndex := range clientCount {
+		clients.Go(func() {
+			for index := clientIndex; index < attendeeCount; index += clientCount {
 				answer, err := killed.trySend(newScanRequest(index, fmt.Sprint("first-", index)))
 				if err != nil {
 					return
@@ -71,7 +71,7 @@ func TestAnsweredScansSurviveKill(t *testing.T) {
 	}
 	testsupport.WaitUntil(t, "scans are being answered", func() bool { return answerCount.Load() >= minAnswerCount })
 	killed.kill()
-	doors.Wait()
+	clients.Wait()
 
 	restarted := deployment.startServer()
 	for index, answer := range answers {

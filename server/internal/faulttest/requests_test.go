@@ -46,6 +46,10 @@ func newVerifyRequest(email, code string) request {
 	return request{method: http.MethodPost, path: "/auth/verify", body: map[string]string{"email": email, "code": code}}
 }
 
+func newGetRegistrationRequest(token string) request {
+	return request{method: http.MethodGet, path: "/registration", bearer: token}
+}
+
 // newScanRequest returns a scan at 08:42 on Day 1 of the published content.
 func newScanRequest(attendeeIndex int, scanID string) request {
 	return request{http.MethodPost, "/check-ins", checkInKey, map[string]any{

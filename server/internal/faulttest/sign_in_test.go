@@ -26,7 +26,7 @@ func TestRedisOutageRefusesOnlyCodeRequests(t *testing.T) {
 	server.requireResponse(newCodeRequest(formatEmail(1)), http.StatusServiceUnavailable)
 	server.requireResponse(contentRequest, http.StatusOK)
 	token := server.verifyCode(formatEmail(0), code)
-	server.requireResponse(request{method: http.MethodGet, path: "/registration", bearer: token}, http.StatusOK)
+	server.requireResponse(newGetRegistrationRequest(token), http.StatusOK)
 	assert.Contains(t, server.requireResponse(newScanRequest(0, "1"), http.StatusOK), `"admitted"`)
 }
 
@@ -71,9 +71,9 @@ func TestLogsHoldNoEmailCodeTokenBadgeCodeOrSearchText(t *testing.T) {
 	code := deployment.smtp.WaitForCode(email)
 	token := server.verifyCode(email, code)
 	server.requireResponse(newVerifyRequest(email, code), http.StatusUnauthorized)
-	server.requireResponse(request{method: http.MethodGet, path: "/registration", bearer: token}, http.StatusOK)
-	server.requireResponse(request{method: http.MethodGet, path: "/registration", bearer: token + "x"}, http.StatusUnauthorized)
-	server.requireResponse(request{method: http.MethodGet, path: "/admin/registrations?query=Fictional", bearer: adminKey}, http.StatusOK)
+	server.requireResponse(newGetRegistrationRequest(token), http.StatusOK)
+	server.requireResponse(newGetRegistrationRequest(token+"x"), http.StatusUnauthorized)
+	server.requireResponse(newAdminGetRequest("/admin/registrations?query=Fictional"), http.StatusOK)
 	server.requireResponse(newScanRequest(0, "1"), http.StatusOK)
 	deployment.redis.Stop()
 	server.requireResponse(newCodeRequest(formatEmail(1)), http.StatusServiceUnavailable)

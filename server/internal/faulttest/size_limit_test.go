@@ -77,7 +77,7 @@ func TestInputPastASizeLimitIsRefusedAndChangesNothing(t *testing.T) {
 		"content":      {server.newSizedPublishRequest(maxContentSize + 1), tooLarge, "content_too_large"},
 		"rows":         {newImportRequest(maxRowCount+1, "Fictional Attendee"), http.StatusUnprocessableEntity, "50,000"},
 		"headers": {
-			request{method: http.MethodGet, path: "/registration", bearer: strings.Repeat("a", 16<<10)},
+			newGetRegistrationRequest(strings.Repeat("a", 16<<10)),
 			http.StatusRequestHeaderFieldsTooLarge, "headers_too_large",
 		},
 	}

@@ -33,7 +33,7 @@ func readUntilClosed(t *testing.T, connection net.Conn) string {
 	return string(received)
 }
 
-func TestStalledRequestsTimeOutAndDelayNobody(t *testing.T) {
+func TestStalledRequestsTimeOutAndDelayNoOtherRequest(t *testing.T) {
 	server := newDeployment(t).startServer()
 	server.importAttendees(1)
 	server.publishContent("Congress")

@@ -41,7 +41,7 @@ func normalizeRecord(record Record) Record {
 // only if fields differs from the previous Put or Import. It returns ErrInvalid or ErrBadgeCodeConflict.
 func (s *Service) Put(ctx context.Context, registrationID string, fields Fields) (Registration, error) {
 	record := Record{RegistrationID: registrationID, Fields: fields}
-	return s.save(ctx, record, putRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
+	return s.saveRecord(ctx, record, putRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		return s.applyRecord(stored, record), nil
 	})
 }
@@ -54,7 +54,7 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 		registrationID = generatedIDPrefix + rand.Text()[:generatedIDCharacterCount]
 	}
 	record := Record{RegistrationID: registrationID, Fields: fields}
-	return s.save(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
+	return s.saveRecord(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		if stored != nil {
 			return nil, ErrAlreadyExists.WithDetails(apperror.Detail{
 				Path: string(FieldRegistrationID), Message: fmt.Sprintf("This is the registration ID of %s.", stored.FullName),
@@ -71,7 +71,7 @@ func (s *Service) Add(ctx context.Context, registrationID string, fields Fields)
 // previous values. It returns ErrInvalid, ErrNotFound or ErrBadgeCodeConflict.
 func (s *Service) Correct(ctx context.Context, registrationID string, original, edited Fields) (Registration, error) {
 	record := Record{RegistrationID: registrationID, Fields: edited}
-	return s.save(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
+	return s.saveRecord(ctx, record, consoleRequirements, func(stored *registrationRow, record Record) (*registrationRow, error) {
 		if stored == nil {
 			return nil, ErrNotFound
 		}
@@ -98,8 +98,8 @@ func applyCorrection(stored *registrationRow, fields Fields) *registrationRow {
 	return newRegistrationRow(stored.RegistrationID, fillAbsentFields(fields, stored.Fields), stored.SourceFields)
 }
 
-// save validates record and stores the row that buildRow derives from it and from the stored row, which may be nil.
-func (s *Service) save(
+// saveRecord validates record and stores the row that buildRow derives from it and from the stored row, which may be nil.
+func (s *Service) saveRecord(
 	ctx context.Context, record Record, required requirements, buildRow func(*registrationRow, Record) (*registrationRow, error),
 ) (Registration, error) {
 	record = normalizeRecord(record)

@@ -17,8 +17,8 @@ import (
 	"congressagenda/internal/spreadsheet/table"
 )
 
-// awkwardTexts are valid content that a cell, a parser or a name lookup could alter.
-var awkwardTexts = []string{
+// edgeCaseTexts are valid content that a cell, a parser or a name lookup could alter.
+var edgeCaseTexts = []string{
 	"Ali Hassan", "Dr Ali Hassan", "ALI HASSAN", "Saleh, Karim", "A; B", "A and B", "Ali [x]", "TBA", "-", "All halls", "Lunch",
 	"=1+1", "+20 100 555 0100", "0020", "@name", "'quoted", "dose <5 U & more", "00123", "46360", "1.2E+15", "TRUE", "#REF!",
 	"One\r\nTwo", "One\nTwo", "a\t b", "_x0041_", "_x005F_x0041_x0042_", "a\uffffb", "قاعة ١", "💉", "100%", "Name",
@@ -28,15 +28,15 @@ type documentGenerator struct{ *rand.Rand }
 
 func pickOne[T any](g documentGenerator, values []T) T { return values[g.IntN(len(values))] }
 
-func (g documentGenerator) pickText() string { return pickOne(g, awkwardTexts) }
+func (g documentGenerator) pickText() string { return pickOne(g, edgeCaseTexts) }
 
 func (g documentGenerator) pickOptionalText() string { return pickOne(g, []string{"", g.pickText()}) }
 
 // pickIDs returns between minCount and five distinct IDs.
 func (g documentGenerator) pickIDs(minCount int) []string {
 	var ids []string
-	for _, index := range g.Perm(len(awkwardTexts))[:minCount+g.IntN(6-minCount)] {
-		ids = append(ids, awkwardTexts[index])
+	for _, index := range g.Perm(len(edgeCaseTexts))[:minCount+g.IntN(6-minCount)] {
+		ids = append(ids, edgeCaseTexts[index])
 	}
 	return ids
 }

@@ -76,7 +76,7 @@ func (m *matcher[T]) groupUnmatched(listKeys func(T) []string) []*candidates {
 func (m *matcher[T]) matchInOrder(getKey func(T) string) {
 	for _, group := range m.groupUnmatched(func(record T) []string { return []string{getKey(record)} }) {
 		for index := range min(len(group.importedIDs), len(group.publishedIDs)) {
-			m.claim(group.importedIDs[index], group.publishedIDs[index])
+			m.claimID(group.importedIDs[index], group.publishedIDs[index])
 		}
 	}
 }
@@ -85,12 +85,12 @@ func (m *matcher[T]) matchInOrder(getKey func(T) string) {
 func (m *matcher[T]) matchUnique(listKeys func(T) []string) {
 	for _, group := range m.groupUnmatched(listKeys) {
 		if len(group.importedIDs) == 1 && len(group.publishedIDs) == 1 {
-			m.claim(group.importedIDs[0], group.publishedIDs[0])
+			m.claimID(group.importedIDs[0], group.publishedIDs[0])
 		}
 	}
 }
 
-func (m *matcher[T]) claim(importedID *string, publishedID string) {
+func (m *matcher[T]) claimID(importedID *string, publishedID string) {
 	if *importedID == "" && !m.isClaimed[publishedID] {
 		*importedID, m.isClaimed[publishedID] = publishedID, true
 	}
@@ -114,7 +114,7 @@ func (m *matcher[T]) assignNewIDs(deriveID func(T) string) {
 			suffixesByBase[base]++
 			candidate = base + "-" + strconv.Itoa(suffixesByBase[base]+1)
 		}
-		m.claim(id, candidate)
+		m.claimID(id, candidate)
 	}
 }
 

@@ -79,7 +79,7 @@ func parseCSV(text string, separator rune, sheetName string, maxCount int) ([]ra
 			continuationLineCount += strings.Count(field, "\n")
 		}
 		if row, hasValues := newRawRow(rowNumber, record, classifyFields(record)); hasValues {
-			if err := budget.consume(record); err != nil {
+			if err := budget.countTexts(record); err != nil {
 				return rows, err
 			}
 			rows = append(rows, row)

@@ -85,7 +85,7 @@ func (sheet *rawSheet) findRow(number int) (int, bool) {
 // size through shared strings and distant columns.
 type memoryBudget int
 
-func (budget *memoryBudget) consume(texts []string) error {
+func (budget *memoryBudget) countTexts(texts []string) error {
 	for _, text := range texts {
 		*budget += memoryBudget(cellOverheadBytes + len(text))
 	}

@@ -116,7 +116,7 @@ func (book *workbook) readRows(name string, layout sheetLayout, maxCount int) ([
 		if err != nil {
 			return nil, newDamagedError()
 		}
-		if err := book.budget.consume(texts); err != nil {
+		if err := book.budget.countTexts(texts); err != nil {
 			return nil, err
 		}
 		if row, hasValues := newRawRow(number, texts, layout.kindsByRow[number]); hasValues {

@@ -119,14 +119,14 @@ async function refreshActivity() {
   document.getElementById('recent-scans').innerHTML = response.recentScansHtml;
 }
 
-async function synchronize() {
+async function runSyncLoop() {
   for (const scan of listFailedScans()) {
     await sendScan(scan);
     showFailedScanCount();
   }
   showFailedScanCount();
   await refreshActivity();
-  setTimeout(synchronize, SYNC_INTERVAL_MS);
+  setTimeout(runSyncLoop, SYNC_INTERVAL_MS);
 }
 
 form.addEventListener('submit', (event) => {
@@ -141,4 +141,4 @@ matches.addEventListener('click', ({ target }) => {
 
 keepFocus(input);
 showFailedScanCount();
-synchronize();
+runSyncLoop();
