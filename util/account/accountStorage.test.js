@@ -69,3 +69,12 @@ test('the badge is read when only the token is unreadable', async () => {
 
   expect(await accountPromise).toEqual({ token: null, badge: LARGEST_ACCOUNT.badge });
 });
+
+test('a write that throws once is repeated', async () => {
+  const storages = createStorages();
+  storages.secureStorage.setItem.mockRejectedValueOnce(new Error('keystore is busy'));
+
+  await writeStoredAccount(storages, LARGEST_ACCOUNT);
+
+  expect(await readStoredAccount(storages)).toEqual(LARGEST_ACCOUNT);
+});

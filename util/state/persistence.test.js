@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { createChangedContent } from '../../test/content';
 import storedState from '../../test/fixtures/storedStateV1.json';
 import { advanceTime, flushPendingWork, launchApp, pressControl } from '../../test/launchApp';
+import { createTestServer } from '../../test/testServer';
 import { createMemoryStorage } from '../../test/testServices';
 import { sleep } from '../time/durations';
 
 const path = 'agenda';
 const STARS_KEY = 'persist:personal';
+const NOTE_TEXT = 'Ask about cannula size';
 const RETRY_DURATION_MS = 500;
 
 /** Returns a storage that holds what release 1.0 writes, with "Midface anatomy" starred. */
@@ -46,7 +49,7 @@ describe('format version 1', () => {
   test('opens its notes', async () => {
     await launchApp({ path: 'notes', storage: createFilledStorage(), isOnline: false });
 
-    expect(screen.getByText('Ask about cannula size')).toBeOnTheScreen();
+    expect(screen.getByText(NOTE_TEXT)).toBeOnTheScreen();
   });
 
   test('opens its settings', async () => {
@@ -146,6 +149,35 @@ test('one corrupt star is reported and does not remove the others', async () => 
   expect(screen.getByText("Some of your stars or notes couldn't be read")).toBeOnTheScreen();
 });
 
+test('a read that throws once keeps the notes', async () => {
+  const storage = createFilledStorage();
+  failReads(storage, STARS_KEY, 1);
+
+  await launchAndWait({ storage, path: 'notes' });
+
+  expect(screen.getByText(NOTE_TEXT)).toBeOnTheScreen();
+});
+
+test('one corrupt note does not remove the others', async () => {
+  const storage = createFilledStorage();
+  const personal = storedState[STARS_KEY];
+  const notes = [{ sessionId: 'lips', text: 7 }, ...personal.notes];
+  storage.values.set(STARS_KEY, JSON.stringify({ ...personal, notes }));
+
+  await launchApp({ path: 'notes', storage });
+
+  expect(screen.getByText(NOTE_TEXT)).toBeOnTheScreen();
+});
+
+test('corrupt settings return to their defaults', async () => {
+  const storage = createFilledStorage();
+  storage.values.set('persist:settings', '{"theme":');
+
+  await launchApp({ path: 'settings', storage });
+
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
+
 test('a write that throws once is repeated', async () => {
   const { services, restartApp } = await launchApp({ path });
   services.storage.setItem.mockRejectedValueOnce(new Error('database is locked'));
@@ -158,8 +190,18 @@ test('a write that throws once is repeated', async () => {
 });
 
 describe('with full storage', () => {
+  let errorSpy;
+
+  // redux-persist logs each failed write.
+  beforeEach(() => {
+    errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  afterEach(() => {
+    errorSpy.mockRestore();
+  });
+
   async function starWithFullStorage() {
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {}); // redux-persist logs the failure.
     const app = await launchApp({ path, storage: createFilledStorage() });
     const { setItem } = app.services.storage;
     const writeValue = setItem.getMockImplementation();
@@ -182,5 +224,18 @@ describe('with full storage', () => {
     await restartApp();
 
     expect(getStar('Lip rejuvenation')).toBeChecked();
+  });
+
+  test('a download that cannot be saved leaves the stored content, stars and notes', async () => {
+    const storage = createFilledStorage();
+    const storedValues = new Map(storage.values);
+    storage.setItem.mockRejectedValue(new Error('disk is full'));
+    const server = createTestServer(createChangedContent('anatomy', { title: 'Midface layers' }));
+
+    await launchAndWait({ storage, server });
+
+    expect(getStar('Midface layers')).toBeChecked();
+    expect(screen.getByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
+    expect(storage.values).toEqual(storedValues);
   });
 });
