@@ -73,8 +73,9 @@ test('the badge is read when only the token is unreadable', async () => {
 test('a write that throws once is repeated', async () => {
   const storages = createStorages();
   storages.secureStorage.setItem.mockRejectedValueOnce(new Error('keystore is busy'));
+  jest.useFakeTimers();
 
-  await writeStoredAccount(storages, LARGEST_ACCOUNT);
+  await Promise.all([writeStoredAccount(storages, LARGEST_ACCOUNT), jest.runAllTimersAsync()]);
 
   expect(await readStoredAccount(storages)).toEqual(LARGEST_ACCOUNT);
 });
